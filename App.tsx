@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/toast';
+import './src/i18n';
+import { MainNavigator } from './src/navigation/MainNavigator';
+import { ServicesContext } from './src/services/ServicesContext';
+import type { Services } from './src/services/types';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar barStyle="dark-content" />
+            <MainNavigator />
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,30 @@
+import type { ErrorBody } from './schema.generated';
+
+/** The API answered with an error body. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly body: ErrorBody;
+
+  constructor(status: number, body: ErrorBody) {
+    super(`request failed: status=${status} code=${body.code}`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.body = body;
+  }
+}
+
+/** The request failed to connect, timed out, or was answered by something other than the API. */
+export class UnreachableError extends Error {
+  constructor(reason: string) {
+    super(`server unreachable: ${reason}`);
+    this.name = 'UnreachableError';
+  }
+}
+
+/** A read from or a write to the device's storage failed. */
+export class StorageError extends Error {
+  constructor(operation: string, cause: unknown) {
+    super(`storage operation failed: ${operation}`, { cause });
+    this.name = 'StorageError';
+  }
+}

@@ -1,0 +1,3 @@
+import type { editor as source } from '../ja/editor';
+
+export const editor: typeof source = {};

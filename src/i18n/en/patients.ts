@@ -1,0 +1,3 @@
+import type { patients as source } from '../ja/patients';
+
+export const patients: typeof source = {};

@@ -1,0 +1,3 @@
+import type { schedule as source } from '../ja/schedule';
+
+export const schedule: typeof source = {};

@@ -1,0 +1,3 @@
+import type { staff as source } from '../ja/staff';
+
+export const staff: typeof source = {};

@@ -1,0 +1,3 @@
+import type { sync as source } from '../ja/sync';
+
+export const sync: typeof source = {};

@@ -1,0 +1,3 @@
+import type { templates as source } from '../ja/templates';
+
+export const templates: typeof source = {};
