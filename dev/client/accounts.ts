@@ -1,0 +1,105 @@
+/** Creates and signs in test accounts through the public API, reading codes from the mail sink. */
+import type {
+  Profile,
+  SignUpInput,
+  StaffInvitationInput,
+} from '../../src/api/schema.generated';
+import { waitUntil } from '../launcher/network';
+import { createApiClient, getData, type ApiClient } from './apiClient';
+
+export const TEST_PASSWORD = 'yubisaki-test-password';
+
+export interface Backend {
+  apiUrl: string;
+  inboxUrl: string;
+}
+
+export interface Member {
+  token: string;
+  api: ApiClient;
+  profile: Profile;
+}
+
+/** Waits for the oldest unread code that was mailed to `email`. */
+export function readMailedCode(
+  backend: Backend,
+  email: string,
+): Promise<string> {
+  return waitUntil(`mail to ${email}`, async () => {
+    const response = await fetch(
+      `${backend.inboxUrl}/${encodeURIComponent(email)}`,
+    );
+    return response.text();
+  });
+}
+
+async function verifyChallenge(
+  backend: Backend,
+  email: string,
+  challengeId: string,
+): Promise<string> {
+  const body = {
+    challengeId,
+    code: await readMailedCode(backend, email),
+    deviceName: 'iPhone',
+  };
+  const { token } = await getData(
+    createApiClient(backend.apiUrl).POST('/auth/verify', { body }),
+  );
+  return token;
+}
+
+async function loadMember(backend: Backend, token: string): Promise<Member> {
+  const api = createApiClient(backend.apiUrl, token);
+  return { token, api, profile: await getData(api.GET('/me')) };
+}
+
+/** Creates an account and returns its session token. */
+export async function createAccount(
+  backend: Backend,
+  input: Omit<SignUpInput, 'password'>,
+): Promise<string> {
+  const body = { ...input, password: TEST_PASSWORD };
+  const { challengeId } = await getData(
+    createApiClient(backend.apiUrl).POST('/auth/sign-up', { body }),
+  );
+  return verifyChallenge(backend, input.email, challengeId);
+}
+
+export async function registerAgency(
+  backend: Backend,
+  input: Required<Omit<SignUpInput, 'password'>>,
+): Promise<Member> {
+  return loadMember(backend, await createAccount(backend, input));
+}
+
+export async function addMember(
+  backend: Backend,
+  admin: Member,
+  body: StaffInvitationInput,
+): Promise<Member> {
+  const token = await createAccount(backend, {
+    email: body.email,
+    displayName: body.displayName,
+  });
+  await getData(admin.api.POST('/staff', { body }));
+  const code = await readMailedCode(backend, body.email);
+  await getData(
+    createApiClient(backend.apiUrl, token).POST('/invitations/accept', {
+      body: { code },
+    }),
+  );
+  return loadMember(backend, token);
+}
+
+/** Starts another session of an existing account. */
+export async function signIn(backend: Backend, email: string): Promise<Member> {
+  const body = { email, password: TEST_PASSWORD };
+  const { challengeId } = await getData(
+    createApiClient(backend.apiUrl).POST('/auth/sign-in', { body }),
+  );
+  return loadMember(
+    backend,
+    await verifyChallenge(backend, email, challengeId),
+  );
+}

@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { i18n } from '../../src/i18n';
+import { expect, test } from '../support/fixtures';
+
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const SETTLE_TIME_MS = 350;
+const LOCALES = { ja: 'ja-JP', en: 'en-US' };
+
+/** Doubles the size of all text, as the phone's largest font setting does for text without a cap. */
+async function captureLargeText(page: Page, path: string) {
+  await page.evaluate(() => {
+    const style = Object.assign(document.createElement('style'), {
+      id: 'large-text',
+    });
+    style.textContent = 'div[dir="auto"], h1, input, textarea { zoom: 2 }';
+    document.head.append(style);
+  });
+  await page.screenshot({ path });
+  await page.evaluate(() => document.getElementById('large-text')?.remove());
+}
+
+/**
+ * Declares one test per language. `capture` saves `screenshots/<language>-<width>/<name>.png` at
+ * each size and checks the screen with axe.
+ */
+export function defineScreenshots(title: string, run) {
+  for (const [language, locale] of Object.entries(LOCALES)) {
+    test(`${title} (${language})`, async ({ backend, station, openDevice }) => {
+      async function capture(page: Page, name: string) {
+        for (const viewport of VIEWPORTS) {
+          await page.setViewportSize(viewport);
+          await page.waitForTimeout(SETTLE_TIME_MS);
+          await page.screenshot({
+            path: `screenshots/${language}-${viewport.width}/${name}.png`,
+          });
+        }
+        if (language === 'ja') {
+          await captureLargeText(page, `screenshots/ja-large-text/${name}.png`);
+        }
+        const { violations } = await new AxeBuilder({ page })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+          // Scrolling with a hardware keyboard is a property of the browser, not of the phone.
+          .disableRules('scrollable-region-focusable')
+          .analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            name,
+          )
+          .toEqual([]);
+      }
+
+      await run({
+        backend,
+        station,
+        capture,
+        t: i18n.getFixedT(language),
+        openDevice: (session, options) =>
+          openDevice(session, { locale, ...options }),
+      });
+    });
+  }
+}
