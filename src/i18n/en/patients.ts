@@ -1,3 +1,5 @@
 import type { patients as source } from '../ja/patients';
 
-export const patients: typeof source = {};
+export const patients: typeof source = {
+  allergyLabel: 'Allergies: {{allergies}}',
+};

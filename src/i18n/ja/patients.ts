@@ -1,1 +1,1 @@
-export const patients = {};
+export const patients = { allergyLabel: 'アレルギー：{{allergies}}' };

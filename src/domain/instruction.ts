@@ -1,0 +1,62 @@
+/** The doctor's instruction (訪問看護指示書), without which a visit cannot be billed. */
+import type { DatePeriod, Patient } from '../api/schema.generated';
+import { countDaysBetween } from './calendar';
+
+export const INSTRUCTION_WARNING_DAY_COUNT = 14;
+export const MAX_SPECIAL_INSTRUCTION_DAY_COUNT = 14;
+
+type Instructions = Pick<
+  Patient,
+  | 'instructionStart'
+  | 'instructionEnd'
+  | 'instructionHistory'
+  | 'specialInstructions'
+>;
+
+export interface InstructionExpiry {
+  end: string;
+  /** 0 on the last day, and negative once expired. */
+  daysRemaining: number;
+}
+
+/** Returns null unless an active patient's instruction has expired or ends within 14 days. */
+export function getInstructionExpiry(
+  patient: Pick<Patient, 'instructionEnd' | 'status'>,
+  today: string,
+): InstructionExpiry | null {
+  const end = patient.instructionEnd;
+  if (end === null || patient.status !== 'active') {
+    return null;
+  }
+  const daysRemaining = countDaysBetween(today, end);
+  return daysRemaining <= INSTRUCTION_WARNING_DAY_COUNT
+    ? { end, daysRemaining }
+    : null;
+}
+
+function includesDate(period: DatePeriod, date: string): boolean {
+  return period.start <= date && date <= period.end;
+}
+
+export function isDateCoveredBySpecialInstruction(
+  patient: Pick<Patient, 'specialInstructions'>,
+  date: string,
+): boolean {
+  return patient.specialInstructions.some(period => includesDate(period, date));
+}
+
+/** A current period with one date missing is open at that end; with both missing it covers nothing. */
+export function isDateCoveredByInstruction(
+  patient: Instructions,
+  date: string,
+): boolean {
+  const { instructionStart: start, instructionEnd: end } = patient;
+  const isInCurrentPeriod =
+    (start !== null || end !== null) &&
+    includesDate({ start: start ?? date, end: end ?? date }, date);
+  return (
+    isInCurrentPeriod ||
+    patient.instructionHistory.some(period => includesDate(period, date)) ||
+    isDateCoveredBySpecialInstruction(patient, date)
+  );
+}
