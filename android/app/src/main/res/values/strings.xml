@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Yubisaki</string>
+    <string name="app_name">ゆびさき</string>
 </resources>
