@@ -24,6 +24,9 @@ const sharing: Sharing = {
       download: file.fileName,
     }).click();
   },
+  async deleteSharedFiles() {
+    controls.sharedFiles.length = 0;
+  },
 };
 
 /** The browser's stand-ins for the phone's services. */

@@ -1,5 +1,6 @@
 /** Resolves a wound's edge, at a few hundred kilobytes a photo. */
-const MAX_EDGE_PIXELS = 2048;
+export const MAX_EDGE_PIXELS = 2048;
+export const JPEG_QUALITY_PERCENT = 80;
 
 interface Dimensions {
   width: number;

@@ -45,7 +45,7 @@ export interface Lifecycle {
 }
 
 export interface ViewfinderHandle {
-  /** Resolves to the URI of a temporary image file. */
+  /** Resolves to the URI of a temporary, downsized JPEG. */
   capturePhoto(): Promise<string>;
 }
 
@@ -62,13 +62,13 @@ export interface Camera {
 }
 
 export interface PhotoLibrary {
-  /** Resolves to the URIs of temporary image files; empty when the user cancels. */
+  /** Resolves to the URIs of temporary, downsized JPEGs; empty when the user cancels. */
   pickImages(maxCount: number): Promise<string[]>;
 }
 
 /** Private files, excluded from backups. Paths are relative, since the app's container can move. */
 export interface PhotoFiles {
-  /** Stores a downsized, upright JPEG copy of `sourceUri` at `path`, and deletes the source. */
+  /** Moves a JPEG from the camera or the library out of temporary storage, to `path`. */
   importPhoto(sourceUri: string, path: string): Promise<void>;
   getDisplayUri(path: string): Promise<string>;
   /** Resolves to the value for `FormData.append`. Rejects when the file is missing. */
@@ -86,6 +86,8 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that `shareFile` left for the receiving app to read. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface Device {
