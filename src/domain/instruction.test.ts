@@ -1,4 +1,5 @@
 import {
+  findSpecialInstructionError,
   getInstructionExpiry,
   isDateCoveredByInstruction,
 } from './instruction';
@@ -64,3 +65,17 @@ describe('isDateCoveredByInstruction', () => {
     expect(actual).toBe(false);
   });
 });
+
+test.each([
+  ['2027-01-24', 'end_before_start'],
+  ['2027-01-25', undefined],
+  ['2027-02-07', undefined],
+  ['2027-02-08', 'period_too_long'],
+])(
+  'a special instruction from 2027-01-25 to %s has error %s',
+  (end, expected) => {
+    const actual = findSpecialInstructionError({ start: '2027-01-25', end });
+
+    expect(actual).toBe(expected);
+  },
+);

@@ -60,3 +60,15 @@ export function isDateCoveredByInstruction(
     isDateCoveredBySpecialInstruction(patient, date)
   );
 }
+
+export function findSpecialInstructionError(
+  period: DatePeriod,
+): 'end_before_start' | 'period_too_long' | undefined {
+  const dayCount = countDaysBetween(period.start, period.end) + 1;
+  if (dayCount < 1) {
+    return 'end_before_start';
+  }
+  return dayCount > MAX_SPECIAL_INSTRUCTION_DAY_COUNT
+    ? 'period_too_long'
+    : undefined;
+}

@@ -1,3 +1,59 @@
 import type { records as source } from '../ja/records';
 
-export const records: typeof source = {};
+export const records: typeof source = {
+  voided: 'Voided',
+  pending: 'Waiting',
+  noText: 'No text',
+  photoCount: 'Photos: {{total}}',
+  pulseSummary: 'P {{value}}',
+  list: {
+    title: 'Past Records',
+    emptyTitle: 'No records yet',
+    emptyMessage: 'Submitted visit records appear here, newest first.',
+    cachedOnly: 'Older records appear when you have a signal',
+  },
+  detail: {
+    title: 'Visit record',
+    time: 'Time',
+    timeWithDuration: '{{range}} ({{duration}})',
+    author: 'Author',
+    vitals: 'Vitals',
+    noVitals: 'Not measured',
+    body: 'Notes',
+    handover: 'Handover',
+    photos: 'Photos',
+    billing: 'Billing',
+    submitted: 'Submitted {{time}}',
+    edited: 'Last changed by {{name}}',
+    edit: 'Edit',
+    restriction: {
+      locked: 'Billing is confirmed, so only an admin can edit this.',
+      otherAuthor: 'Only the author or an admin can edit this.',
+      voided: 'A voided record cannot be edited.',
+    },
+  },
+  voiding: {
+    action: 'Void this record',
+    title: 'Void this record?',
+    message:
+      'It stays readable, marked as voided, and leaves the chart and billing. This cannot be undone.',
+    reason: 'Reason',
+    reasonExample: 'e.g. Entered for the wrong patient',
+    confirm: 'Void',
+    done: 'The record was voided',
+    banner: 'Voided by {{name}} on {{time}}. Reason: {{reason}}',
+  },
+  revisions: {
+    title: 'Change history',
+    first: 'Submitted',
+    edit: 'Changed',
+    noChange: 'The content did not change.',
+    emptyTitle: 'No change history',
+    emptyMessage: 'Changes made after submission are kept here.',
+    before: 'Before',
+    after: 'After',
+    none: 'None',
+    quantity: '{{name}} ×{{quantity}}',
+    billingFacts: 'Billing facts',
+  },
+};

@@ -1,0 +1,6 @@
+const KANA_PATTERN = /^[ぁ-ゖゝゞァ-ヺヽヾー・\s]+$/;
+
+/** Whether `text` is a reading: hiragana or katakana of either width, with spaces. */
+export function isKana(text: string): boolean {
+  return KANA_PATTERN.test(text.normalize('NFKC'));
+}
