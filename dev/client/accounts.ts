@@ -20,17 +20,32 @@ export interface Member {
   profile: Profile;
 }
 
-/** Waits for the oldest unread code that was mailed to `email`. */
+async function takeMailedCode(
+  backend: Backend,
+  email: string,
+): Promise<string> {
+  const response = await fetch(
+    `${backend.inboxUrl}/${encodeURIComponent(email)}`,
+  );
+  return response.text();
+}
+
+/** Waits for the newest unread code that was mailed to `email`. */
 export function readMailedCode(
   backend: Backend,
   email: string,
 ): Promise<string> {
-  return waitUntil(`mail to ${email}`, async () => {
-    const response = await fetch(
-      `${backend.inboxUrl}/${encodeURIComponent(email)}`,
-    );
-    return response.text();
-  });
+  return waitUntil(`mail to ${email}`, () => takeMailedCode(backend, email));
+}
+
+/** Drops the codes that a person read from the console, which the sink still counts as unread. */
+async function discardMailedCodes(
+  backend: Backend,
+  email: string,
+): Promise<void> {
+  if (await takeMailedCode(backend, email)) {
+    await discardMailedCodes(backend, email);
+  }
 }
 
 async function verifyChallenge(
@@ -49,8 +64,11 @@ async function verifyChallenge(
   return token;
 }
 
-async function loadMember(backend: Backend, token: string): Promise<Member> {
-  const api = createApiClient(backend.apiUrl, token);
+export async function loadMember(
+  apiUrl: string,
+  token: string,
+): Promise<Member> {
+  const api = createApiClient(apiUrl, token);
   return { token, api, profile: await getData(api.GET('/me')) };
 }
 
@@ -70,7 +88,7 @@ export async function registerAgency(
   backend: Backend,
   input: Required<Omit<SignUpInput, 'password'>>,
 ): Promise<Member> {
-  return loadMember(backend, await createAccount(backend, input));
+  return loadMember(backend.apiUrl, await createAccount(backend, input));
 }
 
 export async function addMember(
@@ -89,11 +107,12 @@ export async function addMember(
       body: { code },
     }),
   );
-  return loadMember(backend, token);
+  return loadMember(backend.apiUrl, token);
 }
 
 /** Starts another session of an existing account. */
 export async function signIn(backend: Backend, email: string): Promise<Member> {
+  await discardMailedCodes(backend, email);
   const body = { email, password: TEST_PASSWORD };
   const { challengeId } = await getData(
     createApiClient(backend.apiUrl).POST('/auth/sign-in', { body }),

@@ -8,7 +8,7 @@ const CODE_PATTERN = /^(\d{6}|[A-Z0-9]{10})\r?$/m;
 
 export interface MailSink {
   smtpUrl: string;
-  /** `GET <inboxUrl>/<address>` removes and returns the address's oldest unread code, or ''. */
+  /** `GET <inboxUrl>/<address>` removes and returns the address's newest unread code, or ''. */
   inboxUrl: string;
   stop(): void;
 }
@@ -28,7 +28,7 @@ export async function startMailSink(
         const code = mail.text?.match(CODE_PATTERN)?.[1];
         const address = session.envelope.rcptTo[0]?.address;
         if (code && address) {
-          unreadCodes.push({ address, code });
+          unreadCodes.unshift({ address, code });
           onCode?.(address, code);
         }
         finish();

@@ -22,30 +22,8 @@ export const getToday = () => getTokyoDate(Date.now());
 
 export const createEmail = () => `${randomUUID()}@example.jp`;
 
-/** Registers an agency with an admin (中村 恵) and a nurse (佐藤 美咲), and nothing else. */
-export async function createStation(backend: Backend) {
-  const admin = await registerAgency(backend, {
-    email: createEmail(),
-    displayName: '中村 恵',
-    agencyName: 'さくら訪問看護ステーション',
-  });
-  const addStaff = (
-    displayName: string,
-    overrides: Partial<StaffInvitationInput> = {},
-  ) =>
-    addMember(backend, admin, {
-      email: createEmail(),
-      displayName,
-      role: 'nurse',
-      ...overrides,
-    });
-  const nurse = await addStaff('佐藤 美咲');
-
+export function createFactories(admin: Member, nurse: Member) {
   return {
-    admin,
-    nurse,
-    addStaff,
-
     /** Creates 山田 花子, on medical insurance and assigned to the nurse. */
     createPatient(overrides: Partial<PatientInput> = {}) {
       const body: PatientInput = {
@@ -91,6 +69,28 @@ export async function createStation(backend: Backend) {
       return getData(author.api.POST('/records', { body }));
     },
   };
+}
+
+/** Registers an agency with an admin (中村 恵) and a nurse (佐藤 美咲), and nothing else. */
+export async function createStation(backend: Backend) {
+  const admin = await registerAgency(backend, {
+    email: createEmail(),
+    displayName: '中村 恵',
+    agencyName: 'さくら訪問看護ステーション',
+  });
+  const addStaff = (
+    displayName: string,
+    overrides: Partial<StaffInvitationInput> = {},
+  ) =>
+    addMember(backend, admin, {
+      email: createEmail(),
+      displayName,
+      role: 'nurse',
+      ...overrides,
+    });
+  const nurse = await addStaff('佐藤 美咲');
+
+  return { admin, nurse, addStaff, ...createFactories(admin, nurse) };
 }
 
 export type Station = Awaited<ReturnType<typeof createStation>>;
