@@ -1,0 +1,171 @@
+/** The month-end review: finds the records that a manager needs to open. */
+import type {
+  BilledRecord,
+  BillingCode,
+  Patient,
+} from '../../api/schema.generated';
+import { getMonth, getTokyoDate } from '../calendar';
+import { groupBy } from '../groupBy';
+import { isDateCoveredByInstruction } from '../instruction';
+import {
+  createBillingContext,
+  isCareLevelMissing,
+  type BillingContext,
+} from './context';
+import { evaluateItem, type Reason } from './evaluator';
+import {
+  isCharged,
+  isMonthly,
+  toItems,
+  type BillingItem,
+  type FeeTable,
+} from './feeTable';
+import { compareRecords } from './history';
+import { suggestItems } from './suggestion';
+
+export type Flag =
+  | { type: 'invalidRecord'; reason: Reason }
+  | { type: 'invalidItem'; code: BillingCode; reason: Reason }
+  | { type: 'missingItem'; code: BillingCode }
+  | { type: 'outsideInstruction' }
+  | { type: 'careLevelMissing' };
+
+export interface ReviewedRecord {
+  record: BilledRecord;
+  patient: Patient;
+  context: BillingContext;
+  items: BillingItem[];
+  flags: Flag[];
+  /** The items that remove the record's item flags; undefined when it has none. */
+  correction: BillingItem[] | undefined;
+}
+
+/** These reasons apply to every item of a record alike, so they are reported once. */
+const RECORD_REASON_TYPES: Reason['type'][] = [
+  'visitCancelled',
+  'visitAlreadyBilled',
+  'otherInsurance',
+];
+
+function listItemFlags(
+  context: BillingContext,
+  items: BillingItem[],
+  suggestedItems: BillingItem[],
+): Flag[] {
+  const flags: Flag[] = [];
+  for (const item of items) {
+    const reason = evaluateItem(context, item, items);
+    if (reason && RECORD_REASON_TYPES.includes(reason.type)) {
+      return [{ type: 'invalidRecord', reason }];
+    }
+    if (reason) {
+      flags.push({ type: 'invalidItem', code: item.code, reason });
+    }
+  }
+  for (const { code } of suggestedItems.filter(isCharged)) {
+    if (!items.some(item => item.code.family === code.family)) {
+      flags.push({ type: 'missingItem', code });
+    }
+  }
+  return flags;
+}
+
+function listPatientFlags(
+  context: BillingContext,
+  patient: Patient,
+  items: BillingItem[],
+): Flag[] {
+  const flags: Flag[] = [];
+  if (
+    items.some(isCharged) &&
+    !isDateCoveredByInstruction(patient, context.date)
+  ) {
+    flags.push({ type: 'outsideInstruction' });
+  }
+  if (
+    isCareLevelMissing(context) &&
+    context.record.visitStatus !== 'cancelled'
+  ) {
+    flags.push({ type: 'careLevelMissing' });
+  }
+  return flags;
+}
+
+export function isRecordInMonth(record: BilledRecord, month: string): boolean {
+  return getMonth(getTokyoDate(record.startedAt)) === month;
+}
+
+function reviewPatientRecords(
+  feeTable: FeeTable,
+  month: string,
+  patient: Patient,
+  records: BilledRecord[],
+): ReviewedRecord[] {
+  const history = { items: records, previousStartedAt: null };
+  // A missed monthly item is reported on the first record that could hold it.
+  const reportedFamilies = new Set<string>();
+  function isFirstReport(flag: Flag): boolean {
+    if (flag.type !== 'missingItem' || !isMonthly(flag.code)) {
+      return true;
+    }
+    const isReported = reportedFamilies.has(flag.code.family);
+    reportedFamilies.add(flag.code.family);
+    return !isReported;
+  }
+
+  return records
+    .filter(record => isRecordInMonth(record, month))
+    .map(record => {
+      const context = createBillingContext({
+        feeTable,
+        patient,
+        record,
+        history,
+      });
+      const items = toItems(feeTable, record.billingEntries);
+      const suggestedItems = suggestItems(context, items);
+      const itemFlags = listItemFlags(context, items, suggestedItems).filter(
+        isFirstReport,
+      );
+      return {
+        record,
+        patient,
+        context,
+        items,
+        flags: [...itemFlags, ...listPatientFlags(context, patient, items)],
+        correction: itemFlags.length > 0 ? suggestedItems : undefined,
+      };
+    });
+}
+
+interface ReviewInput {
+  feeTable: FeeTable;
+  month: string;
+  /** From the Sunday on or before the 1st. Records before the 1st count as history only. */
+  records: readonly BilledRecord[];
+  /** Must include the patient of every record. */
+  patients: readonly Patient[];
+}
+
+/** Returns the month's records, oldest first. */
+export function reviewMonth({
+  feeTable,
+  month,
+  records,
+  patients,
+}: ReviewInput): ReviewedRecord[] {
+  const patientsById = new Map(patients.map(patient => [patient.id, patient]));
+  const recordsByPatientId = groupBy(
+    [...records].sort(compareRecords),
+    record => record.patientId,
+  );
+  return [...recordsByPatientId]
+    .flatMap(([patientId, patientRecords]) => {
+      const patient = patientsById.get(patientId);
+      if (!patient) {
+        throw new Error(`review month=${month}: no patient id=${patientId}`);
+      }
+      return reviewPatientRecords(feeTable, month, patient, patientRecords);
+    })
+    .sort((first, second) => compareRecords(first.record, second.record));
+}

@@ -1,0 +1,100 @@
+import type {
+  BillingCode,
+  BillingEntryInput,
+} from '../../api/schema.generated';
+import { areConditionsKnownMet } from './conditions';
+import {
+  createBillingContext,
+  type BillingContext,
+  type BillingInput,
+} from './context';
+import { evaluateItem, findConflictingItem } from './evaluator';
+import { isCharged, isMonthly, toEntries, type BillingItem } from './feeTable';
+import { countUnits } from './history';
+import { createDefaultItem } from './quantities';
+
+/** A monthly addition stays on the later visit that billed it, so a back-dated record does not duplicate it. */
+function isOpenThisMonth(context: BillingContext, code: BillingCode): boolean {
+  const isBilledLater =
+    code.group === 'addition' &&
+    countUnits(context.history.laterItems.month, code.family) > 0;
+  return context.isHistoryKnown && !isBilledLater;
+}
+
+function followsFromFacts(context: BillingContext, item: BillingItem): boolean {
+  return (
+    item.code.suggestible &&
+    areConditionsKnownMet(context, item) &&
+    (!isMonthly(item.code) || isOpenThisMonth(context, item.code))
+  );
+}
+
+/** Lists one family's possible items, the one closest to `current` first. */
+function listCandidates(
+  context: BillingContext,
+  variants: BillingCode[],
+  current: BillingItem | undefined,
+  items: BillingItem[],
+): BillingItem[] {
+  const suggested = [
+    ...(current
+      ? variants.map(code => ({ code, quantity: current.quantity }))
+      : []),
+    ...variants.map(code => createDefaultItem(context, code, items)),
+  ].filter(item => followsFromFacts(context, item));
+  return current
+    ? [current, ...suggested, createDefaultItem(context, current.code, items)]
+    : suggested;
+}
+
+/**
+ * Keeps the valid items of `currentItems`, replaces or drops the others, and adds those that
+ * follow from known facts. With nothing to bill, the result is the "No charge" item.
+ */
+export function suggestItems(
+  context: BillingContext,
+  currentItems: readonly BillingItem[],
+): BillingItem[] {
+  const families = context.feeTable.families[context.insuranceType];
+  const chargedItems = currentItems.filter(isCharged);
+  const validItems = chargedItems.filter(
+    item => !evaluateItem(context, item, chargedItems),
+  );
+  // The table lists an item after the ones that it requires, so one pass suffices.
+  const items: BillingItem[] = [];
+  for (const variants of families) {
+    const current = chargedItems.find(item => variants.includes(item.code));
+    const choice = listCandidates(context, variants, current, items).find(
+      item =>
+        !evaluateItem(context, item, items) &&
+        !findConflictingItem(item.code, validItems),
+    );
+    if (choice) {
+      items.push(choice);
+    }
+  }
+  return items.length > 0
+    ? items
+    : families
+        .flat()
+        .filter(code => code.group === 'noCharge')
+        .map(code => ({ code, quantity: 1 }));
+}
+
+/** Returns the entries to submit for a record that has none yet. */
+export function suggestEntries(input: BillingInput): BillingEntryInput[] {
+  return toEntries(suggestItems(createBillingContext(input), []));
+}
+
+/** Returns the items of `items` that `otherItems` lacks or holds in another quantity. */
+export function subtractItems(
+  items: readonly BillingItem[],
+  otherItems: readonly BillingItem[],
+): BillingItem[] {
+  return items.filter(
+    item =>
+      !otherItems.some(
+        other => other.code === item.code && other.quantity === item.quantity,
+      ),
+  );
+}
