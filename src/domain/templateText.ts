@@ -21,6 +21,13 @@ export function getItemText(item: TemplateItem, choice?: string): string {
     : `${subject}: ${answer}.`;
 }
 
+/** Lists every text that `item` can write, one per choice. */
+export function listItemTexts(item: TemplateItem): string[] {
+  return item.choices?.length
+    ? item.choices.map(choice => getItemText(item, choice))
+    : [getItemText(item)];
+}
+
 /** Adds `text` to `body` on a line of its own. */
 export function appendText(body: string, text: string): string {
   if (isBlank(body)) {
@@ -64,13 +71,9 @@ export function replaceText(
     : body.slice(0, index) + newText + body.slice(index + oldText.length);
 }
 
-/** Returns the text of `item`, with any of its choices, that `body` holds unedited. */
-export function findItemText(
-  body: string,
-  item: TemplateItem,
-): string | undefined {
-  const candidates = item.choices?.length
-    ? item.choices.map(choice => getItemText(item, choice))
-    : [getItemText(item)];
-  return candidates.find(text => findUneditedText(body, text) !== -1);
+/** Lists what the items of a template wrote to `body` and the user has not edited. */
+export function findItemTexts(body: string, items: TemplateItem[]): string[] {
+  return items
+    .flatMap(listItemTexts)
+    .filter(text => findUneditedText(body, text) !== -1);
 }

@@ -7,11 +7,14 @@ import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 import { ScreenBody } from '../Screen';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 type ViewHandle = ComponentRef<typeof View>;
 
@@ -50,18 +53,23 @@ function measureTop(view: ViewHandle, ancestor: ViewHandle): Promise<number> {
   );
 }
 
-interface FormBodyProps {
+interface FormBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** The number of failed submissions. Each increase scrolls to the first invalid field. */
   failureCount: number;
+  /** For a screen that also scrolls the body itself. */
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   children: ReactNode;
 }
 
 /** A `ScreenBody` for a form. */
 export function FormBody({
   failureCount,
+  scrollRef: sharedScrollRef,
+  onScroll,
   children,
 }: FormBodyProps): ReactElement {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = sharedScrollRef ?? ownScrollRef;
   const contentRef = useRef<ViewHandle>(null);
   const [invalidViews] = useState(() => new Set<ViewHandle>());
 
@@ -74,10 +82,14 @@ export function FormBody({
     void Promise.all(
       [...invalidViews].map(view => measureTop(view, content)),
     ).then(tops => scrollRef.current?.scrollTo({ y: Math.min(...tops) }));
-  }, [failureCount, invalidViews]);
+  }, [failureCount, invalidViews, scrollRef]);
 
   return (
-    <ScreenBody ref={scrollRef}>
+    <ScreenBody
+      ref={scrollRef}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={onScroll}
+    >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <InvalidViewsContext value={invalidViews}>
           {children}
