@@ -795,6 +795,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ConfirmationResult' }
         default: { $ref: '#/components/responses/Error' }
+  /billing/unconfirmed-counts:
+    get:
+      operationId: listUnconfirmedCounts
+      tags: [billing]
+      summary: Count the records that await confirmation (admin)
+      responses:
+        '200':
+          description: Oldest month first; only months that have a submitted record that is not voided.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnconfirmedCountList' }
+        default: { $ref: '#/components/responses/Error' }
   /exports/billing.csv:
     get:
       operationId: exportBilling
@@ -1956,6 +1968,21 @@ components:
       properties:
         confirmedIds: { type: array, items: { type: string, format: uuid } }
         skippedIds: { type: array, items: { type: string, format: uuid } }
+    UnconfirmedCount:
+      type: object
+      required: [month, recordCount]
+      properties:
+        month: { type: string }
+        recordCount: { type: integer }
+    UnconfirmedCountList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/UnconfirmedCount' },
+          }
     AuditAction:
       type: string
       enum:

@@ -118,7 +118,7 @@ export async function signIn(backend: Backend, email: string): Promise<Member> {
     createApiClient(backend.apiUrl).POST('/auth/sign-in', { body }),
   );
   return loadMember(
-    backend,
+    backend.apiUrl,
     await verifyChallenge(backend, email, challengeId),
   );
 }

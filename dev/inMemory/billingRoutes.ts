@@ -5,6 +5,7 @@ import type {
   ConfirmationInput,
 } from '../../src/api/schema.generated';
 import {
+  getMonth,
   getMonthEnd,
   getTokyoDate,
   getWeekStart,
@@ -70,6 +71,18 @@ export function createBillingRoutes(store: Store): Hono {
         items: getBillingHistory(store, context.req.query('month')).items,
       }),
     )
+    .get('/billing/unconfirmed-counts', context => {
+      const months = listRecords(store, {})
+        .filter(record => record.status === 'submitted')
+        .map(record => getMonth(getTokyoDate(record.startedAt)));
+      const items = [...new Set(months)]
+        .sort()
+        .map(month => ({
+          month,
+          recordCount: months.filter(other => other === month).length,
+        }));
+      return context.json({ items });
+    })
     .post('/billing/confirmations', async context => {
       const { records } = await context.req.json<ConfirmationInput>();
       for (const { id } of records) {

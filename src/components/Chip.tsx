@@ -14,6 +14,8 @@ interface ChipProps {
   selected: boolean;
   onPress(): void;
   role?: 'radio' | 'checkbox';
+  /** Shares the row's spare width with its siblings, in place of fixed padding. */
+  fill?: boolean;
 }
 
 export function Chip({
@@ -21,13 +23,14 @@ export function Chip({
   selected,
   onPress,
   role = 'radio',
+  fill = false,
 }: ChipProps): ReactElement {
   return (
     <Touchable
       role={role}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
     >
       <Typography
         variant="label"
@@ -92,5 +95,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fill: { flexGrow: 1, paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });
