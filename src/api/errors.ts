@@ -28,3 +28,10 @@ export class StorageError extends Error {
     this.name = 'StorageError';
   }
 }
+
+/** Returns whether repeating the same request later can succeed. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError
+    ? error.status === 429 || error.status >= 500
+    : error instanceof UnreachableError;
+}

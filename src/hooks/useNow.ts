@@ -5,7 +5,7 @@ import { useServices } from '../services/ServicesContext';
 const POLL_INTERVAL_MS = 1000;
 
 /** Re-renders only when the result of `select` changes. */
-function useClockValue<Value>(select: (timeMs: number) => Value): Value {
+export function useClockValue<Value>(select: (timeMs: number) => Value): Value {
   const { clock } = useServices();
   const subscribe = useCallback((onTick: () => void) => {
     const timer = setInterval(onTick, POLL_INTERVAL_MS);

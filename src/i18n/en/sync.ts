@@ -1,3 +1,60 @@
 import type { sync as source } from '../ja/sync';
 
-export const sync: typeof source = {};
+export const sync: typeof source = {
+  badge: {
+    saved: 'All saved',
+    waiting: '{{value}} waiting',
+    offline: 'Offline',
+  },
+  outbox: {
+    title: 'Waiting to send',
+    emptyTitle: 'Nothing is waiting',
+    emptyOnline: 'Your submitted records and visit changes have all arrived',
+    emptyOffline: 'You can record offline. It is sent when you have a signal',
+    entry: '{{patientName}}: {{content}}',
+    visit: 'visit',
+    record: 'record',
+    photo: '1 photo',
+    photos: '{{value}} photos',
+    waiting: 'Waiting',
+    needsAttention: 'Check',
+    sending: 'Sending',
+    retryInSeconds: 'retry in {{value}} s',
+    retryInMinutes: 'retry in {{value}} min',
+    retryNow: 'Retry now',
+  },
+  failure: {
+    unreachable: 'No connection',
+    server: 'The server is not responding',
+    conflict: 'Changed on another device',
+    device: 'Could not read it from this phone',
+    upload: 'A photo could not be sent',
+  },
+  attention: {
+    kept: 'What you entered is still on this phone.',
+    visitRequired:
+      'This visit has a record. Correct the visit, and the record is sent after it.',
+    openRecord: 'Open the record',
+    openVisit: 'Open the visit',
+    retryPhoto: 'Send again',
+    discard: 'Discard without sending',
+    discardTitle: 'Discard without sending?',
+    discardRecord:
+      'What you entered in this record on this phone will be deleted. This cannot be undone.',
+    discardVisit:
+      'What you entered for this visit on this phone will be deleted. This cannot be undone.',
+    discardPhoto:
+      'The unsent photo, or your change to it, will be deleted. This cannot be undone.',
+    discardConfirm: 'Discard',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'The patient data on this phone will be erased.',
+    unsentMessage:
+      'Some of your work has not been sent. Signing out erases it, and this cannot be undone.',
+    waiting: 'Waiting to send: {{value}}',
+    drafts: 'Unfinished records: {{value}}',
+    confirm: 'Sign out',
+    confirmErase: 'Erase and sign out',
+  },
+};
