@@ -3,9 +3,10 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from './src/components/toast';
-import './src/i18n';
-import { MainNavigator } from './src/navigation/MainNavigator';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { LanguageProvider } from './src/i18n/LanguageProvider';
+import { SessionGate } from './src/navigation/SessionGate';
+import { SessionProvider } from './src/queries/session';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 
@@ -16,8 +17,13 @@ export function App({ services }: { services: Services }): ReactElement {
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar barStyle="dark-content" />
-            <MainNavigator />
-            <ToastHost />
+            <SessionProvider>
+              <LanguageProvider>
+                <ErrorBoundary>
+                  <SessionGate />
+                </ErrorBoundary>
+              </LanguageProvider>
+            </SessionProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,6 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useProfile } from '../queries/session';
 import { BillingReviewScreen } from '../screens/billing/BillingReviewScreen';
 import { RecordEditorScreen } from '../screens/editor/RecordEditorScreen';
 import { PatientDetailScreen } from '../screens/patients/PatientDetailScreen';
@@ -17,13 +17,15 @@ import { StaffListScreen } from '../screens/staff/StaffListScreen';
 import { TemplateFormScreen } from '../screens/templates/TemplateFormScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
 /** The screens of a signed-in staff member. */
 export function MainNavigator(): ReactElement {
+  const { role } = useProfile();
   return (
-    <NavigationContainer>
+    <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
@@ -36,14 +38,21 @@ export function MainNavigator(): ReactElement {
         />
         <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
         <Stack.Screen name="VisitForm" component={VisitFormScreen} />
-        <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
-        <Stack.Screen name="StaffList" component={StaffListScreen} />
-        <Stack.Screen name="StaffForm" component={StaffFormScreen} />
-        <Stack.Screen name="AgencyForm" component={AgencyFormScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
-        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
-        <Stack.Screen name="BillingReview" component={BillingReviewScreen} />
+        {role === 'admin' && (
+          <>
+            <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+            <Stack.Screen name="StaffList" component={StaffListScreen} />
+            <Stack.Screen name="StaffForm" component={StaffFormScreen} />
+            <Stack.Screen name="AgencyForm" component={AgencyFormScreen} />
+            <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+            <Stack.Screen
+              name="BillingReview"
+              component={BillingReviewScreen}
+            />
+          </>
+        )}
       </Stack.Navigator>
-    </NavigationContainer>
+    </ThemedNavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useProfile } from '../queries/session';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
@@ -18,12 +19,15 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const { role } = useProfile();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Patients" component={PatientListScreen} />
       <Tab.Screen name="Schedule" component={ScheduleScreen} />
-      <Tab.Screen name="Templates" component={TemplateListScreen} />
+      {role === 'admin' && (
+        <Tab.Screen name="Templates" component={TemplateListScreen} />
+      )}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,5 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CodeRequest } from '../queries/auth';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignIn: { email: string } | undefined;
+  SignUp: { registersAgency: boolean };
+  PasswordReset: { email: string };
+  /** `request` holds the password for a resend, so this navigator's state is never persisted. */
+  Verification: { request: CodeRequest; challengeId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> =
+  NativeStackScreenProps<AuthRoutes, Name>;
 
 export type TabRoutes = {
   Home: undefined;

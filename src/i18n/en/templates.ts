@@ -1,3 +1,61 @@
 import type { templates as source } from '../ja/templates';
 
-export const templates: typeof source = {};
+export const templates: typeof source = {
+  add: 'New template',
+  itemCount: 'Items: {{value}}',
+  empty: {
+    title: 'No templates yet',
+    message:
+      'With templates, staff write a record by tapping items. You can edit the Japanese starter set ({{names}}) after adding it.',
+    addOwn: 'Write my own',
+  },
+  starter: {
+    add: 'Add the starter set',
+    addMissing: 'Add from the starter set: {{names}}',
+    added: 'Starter set added',
+  },
+  editTitle: 'Edit template',
+  name: 'Name',
+  namePlaceholder: 'Basic observation',
+  category: 'Category',
+  categoryPlaceholder: 'Observation',
+  items: 'Items',
+  addItem: 'Add item',
+  noItems: 'Enter at least one item',
+  invalidItems: 'Some items need correcting',
+  item: {
+    untitled: 'Item {{position}}',
+    label: 'Label',
+    labelPlaceholder: 'Skin condition',
+    text: 'Text for the record',
+    textPlaceholder: 'Alert and conversing well.',
+    textHint: 'If empty, the label is used',
+    choices: 'Choices',
+    choicesPlaceholder: 'intact, redness, wound',
+    choicesHint: 'Optional. Separate them with line breaks or commas',
+    tooManyChoices: 'Use at most {{limit}} choices',
+    choiceTooLong: 'Use at most {{limit}} characters for each choice',
+    preview: 'The record will read',
+    moveUp: 'Move {{label}} up',
+    moveDown: 'Move {{label}} down',
+    remove: 'Delete this item',
+    removeTitle: 'Delete “{{label}}”?',
+    removeMessage: 'Once you save the template, it can no longer be chosen.',
+  },
+  delete: {
+    action: 'Delete template',
+    title: 'Delete “{{name}}”?',
+    message:
+      'Nobody can choose it in the editor any more. Existing records do not change.',
+    done: 'Template deleted',
+  },
+  conflict: {
+    title: 'Changed on another device',
+    message:
+      'This version was saved on {{time}}. What you entered is still on this screen.',
+    overwrite: 'Overwrite with mine',
+    reload: 'Discard mine and open theirs',
+    deleted:
+      'This template was deleted on another device. Save again to add it as a new template.',
+  },
+};

@@ -1,0 +1,52 @@
+import {
+  isPasswordTooLong,
+  isValidEmail,
+  normalizeEmail,
+  normalizeInvitationCode,
+  parseVerificationCode,
+} from './credentials';
+
+test.each([' Sato@Example.jp ', 'ｓａｔｏ＠ｅｘａｍｐｌｅ．ｊｐ　'])(
+  'normalizeEmail converts %j to sato@example.jp',
+  text => {
+    expect(normalizeEmail(text)).toBe('sato@example.jp');
+  },
+);
+
+test.each([
+  [' Sato+visit@Example.co.jp ', true],
+  ['sato', false],
+  ['sato@example', false],
+  ['sato@@example.jp', false],
+  ['sa to@example.jp', false],
+  ['さとう@example.jp', false],
+])('isValidEmail(%j) is %j', (text, expected) => {
+  expect(isValidEmail(text)).toBe(expected);
+});
+
+test.each([
+  ['a', 72, false],
+  ['a', 73, true],
+  ['あ', 24, false],
+  ['あ', 25, true],
+])(
+  'isPasswordTooLong for %s repeated %d times is %j',
+  (text, repeatCount, expected) => {
+    expect(isPasswordTooLong(text.repeat(repeatCount))).toBe(expected);
+  },
+);
+
+test.each([
+  ['012', '012'],
+  ['０１２３４５', '012345'],
+  ['012 345', '012345'],
+  ['10分間有効：012345', '012345'],
+  ['0123456', '012345'],
+  ['abc', ''],
+])('parseVerificationCode(%j) is %j', (text, expected) => {
+  expect(parseVerificationCode(text)).toBe(expected);
+});
+
+test('normalizeInvitationCode ignores width, case and separators', () => {
+  expect(normalizeInvitationCode(' ａｂ２cdー3ef 4g ')).toBe('AB2CD3EF4G');
+});

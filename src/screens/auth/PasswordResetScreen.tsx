@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AuthScreenProps } from '../../navigation/routes';
+import { EmailField, PasswordField } from './accountFields';
+import { CredentialsForm } from './CredentialsForm';
+
+export function PasswordResetScreen({
+  route,
+}: AuthScreenProps<'PasswordReset'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CredentialsForm
+      title={t('auth.passwordReset.title')}
+      introduction={t('auth.passwordReset.introduction')}
+      initialRequest={{
+        purpose: 'passwordReset',
+        email: route.params.email,
+        password: '',
+      }}
+    >
+      <EmailField />
+      <PasswordField isNew label={t('auth.field.newPassword')} />
+    </CredentialsForm>
+  );
+}
