@@ -1,0 +1,33 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { getData } from '../api/responses';
+import type { AuditEvent } from '../api/schema.generated';
+import { useApi } from './session';
+
+/** `staff` and `patient` are ids; `from` and `to` are inclusive dates. */
+export interface AuditFilter {
+  staff?: string;
+  patient?: string;
+  from?: string;
+  to?: string;
+}
+
+export function useAuditEvents(
+  filter: AuditFilter,
+): UseInfiniteQueryResult<AuditEvent[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['audit', filter],
+    queryFn: ({ pageParam: cursor }) =>
+      getData(
+        api.GET('/audit-events', { params: { query: { ...filter, cursor } } }),
+      ),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    // No live event announces an audit event, so each visit to the log starts afresh.
+    gcTime: 0,
+  });
+}
