@@ -74,6 +74,8 @@ CREATE TABLE invitations (
     agency_id uuid NOT NULL,
     staff_id uuid NOT NULL,
     attempt_count integer NOT NULL,
+    mailed boolean NOT NULL,
+    created_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL,
     UNIQUE (agency_id, staff_id),
     FOREIGN KEY (agency_id, staff_id) REFERENCES staff

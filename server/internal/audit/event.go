@@ -3,6 +3,7 @@ package audit
 
 import (
 	"bytes"
+	"fmt"
 	"slices"
 	"time"
 
@@ -49,4 +50,12 @@ func BuildInsert(events []Event) clause.Expr {
 		SELECT agency_id, staff_id, occurred_at, action, resource_type, resource_id, patient_ids
 		FROM json_populate_recordset(NULL::audit_events, ?)`,
 		database.NewJSON(append([]Event{}, events...)))
+}
+
+// Insert stores events through db.
+func Insert(db *gorm.DB, events []Event) error {
+	if err := db.Exec("?", BuildInsert(events)).Error; err != nil {
+		return fmt.Errorf("insert audit events count=%d: %w", len(events), err)
+	}
+	return nil
 }

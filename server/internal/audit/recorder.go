@@ -70,10 +70,7 @@ func (r *Recorder) commitBatch(ctx context.Context, batch []submission) {
 	for _, item := range batch {
 		events = append(events, item.events...)
 	}
-	err := r.db.WithContext(ctx).Exec("?", BuildInsert(events)).Error
-	if err != nil {
-		err = fmt.Errorf("insert audit events count=%d: %w", len(events), err)
-	}
+	err := Insert(r.db.WithContext(ctx), events)
 	for _, item := range batch {
 		item.result <- err
 	}

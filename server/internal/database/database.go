@@ -80,3 +80,8 @@ func GetName(db *gorm.DB) (string, error) {
 	}
 	return name, nil
 }
+
+// Ping runs a query that reads no table.
+func Ping(db *gorm.DB) error {
+	return db.Exec("SELECT 1").Error
+}

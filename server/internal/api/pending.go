@@ -1,0 +1,6 @@
+package api
+
+// pendingOperations lets handler compile until it implements every operation.
+type pendingOperations interface {
+	ServerInterface
+}
