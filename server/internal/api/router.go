@@ -15,6 +15,7 @@ import (
 
 	"yubisaki/server/internal/auth"
 	"yubisaki/server/internal/events"
+	"yubisaki/server/internal/imaging"
 	"yubisaki/server/internal/operation"
 	"yubisaki/server/internal/staff"
 	"yubisaki/server/internal/storage"
@@ -36,9 +37,12 @@ type Dependencies struct {
 	Auth        *auth.Service
 	Invitations *staff.Invitations
 	Files       *storage.Directory
+	Images      *imaging.Converter
 	Hub         *events.Hub
 	Redis       *redis.Client
 	Logger      *slog.Logger
+	// Stopping closes when the server shuts down, which ends the event streams.
+	Stopping <-chan struct{}
 }
 
 // handler implements the generated ServerInterface, in one file per resource.

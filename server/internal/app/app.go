@@ -19,6 +19,7 @@ import (
 	"yubisaki/server/internal/clock"
 	"yubisaki/server/internal/config"
 	"yubisaki/server/internal/events"
+	"yubisaki/server/internal/imaging"
 	"yubisaki/server/internal/jobs"
 	"yubisaki/server/internal/onetimecode"
 	"yubisaki/server/internal/operation"
@@ -46,6 +47,7 @@ func Run(ctx context.Context, listener net.Listener, settings config.Config, clo
 	if err != nil {
 		return err
 	}
+	dependencies.Stopping = ctx.Done()
 	stopBackgroundWork, err := startBackgroundWork(context.WithoutCancel(ctx), dependencies)
 	if err != nil {
 		return err
@@ -86,6 +88,7 @@ func buildDependencies(resources *resources, settings config.Config, clock clock
 			Sender: resources.sender,
 		},
 		Files:  resources.files,
+		Images: imaging.NewConverter(),
 		Hub:    events.NewHub(resources.redis, resources.namespace, logger),
 		Redis:  resources.redis,
 		Logger: logger,

@@ -22,7 +22,8 @@ const (
 	lastUsePrecision = time.Minute
 )
 
-var errUnauthenticated = apperror.New(contract.ErrorCodeUnauthenticated, "bearer token is missing, invalid, expired or revoked")
+// ErrUnauthenticated is the one answer to a token that stands for no session.
+var ErrUnauthenticated = apperror.New(contract.ErrorCodeUnauthenticated, "bearer token is missing, invalid, expired or revoked")
 
 type session struct {
 	ID         uuid.UUID
@@ -38,7 +39,7 @@ type session struct {
 func (s *Service) Authenticate(ctx context.Context, token string) (identity.Caller, error) {
 	sessionID, err := s.Tokens.parseSessionID(token)
 	if err != nil {
-		return identity.Caller{}, errUnauthenticated
+		return identity.Caller{}, ErrUnauthenticated
 	}
 
 	db := s.DB.WithContext(ctx)
@@ -54,7 +55,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Call
 		Scan(&lastUsedAt, &caller.AccountID, &caller.AgencyID, &caller.StaffID, &caller.Active,
 			&caller.Role, &caller.Profession, &caller.FeeRevision)
 	if errors.Is(err, sql.ErrNoRows) {
-		return identity.Caller{}, errUnauthenticated
+		return identity.Caller{}, ErrUnauthenticated
 	}
 	if err != nil {
 		return identity.Caller{}, fmt.Errorf("find session id=%s: %w", sessionID, err)

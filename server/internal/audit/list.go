@@ -1,0 +1,101 @@
+package audit
+
+import (
+	"fmt"
+	"strconv"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"yubisaki/server/internal/calendar"
+	"yubisaki/server/internal/contract"
+	"yubisaki/server/internal/database"
+	"yubisaki/server/internal/identity"
+	"yubisaki/server/internal/paging"
+)
+
+type sortKey struct {
+	OccurredAt time.Time
+	ID         int64
+}
+
+type listedEvent struct {
+	ID           int64
+	OccurredAt   time.Time
+	StaffID      uuid.UUID
+	Action       contract.AuditAction
+	ResourceType contract.AuditResource
+	ResourceID   *uuid.UUID
+	PatientID    *uuid.UUID
+	PatientName  *string
+	PatientCount int
+}
+
+func (e listedEvent) getSortKey() sortKey {
+	return sortKey{OccurredAt: e.OccurredAt, ID: e.ID}
+}
+
+func (e listedEvent) toContract() contract.AuditEvent {
+	return contract.AuditEvent{
+		ID:           strconv.FormatInt(e.ID, 10),
+		OccurredAt:   e.OccurredAt,
+		StaffID:      e.StaffID,
+		Action:       e.Action,
+		ResourceType: e.ResourceType,
+		ResourceID:   e.ResourceID,
+		PatientID:    e.PatientID,
+		PatientName:  e.PatientName,
+		PatientCount: e.PatientCount,
+	}
+}
+
+// List returns a page of the agency's events to an admin, newest first.
+func List(db *gorm.DB, caller identity.Caller, params contract.ListAuditEventsParams) (contract.AuditEventList, error) {
+	if err := caller.RequireAdmin(); err != nil {
+		return contract.AuditEventList{}, err
+	}
+	page, err := paging.Parse[sortKey](params.Limit, params.Cursor)
+	if err != nil {
+		return contract.AuditEventList{}, err
+	}
+	query := filterEvents(db.Table("audit_events").Where("agency_id = ?", caller.AgencyID), params)
+	if page.After != nil {
+		query = query.Where("(occurred_at, id) < (?, ?)", page.After.OccurredAt, page.After.ID)
+	}
+
+	var rows []listedEvent
+	err = db.Raw(`
+		SELECT events.id, occurred_at, staff_id, action, resource_type, resource_id,
+			patients.id AS patient_id, patients.name AS patient_name, cardinality(patient_ids) AS patient_count
+		FROM (?) AS events
+		LEFT JOIN patients
+			ON patients.agency_id = events.agency_id AND patients.id = patient_ids[1] AND cardinality(patient_ids) = 1
+		ORDER BY occurred_at DESC, events.id DESC`,
+		query.Order("occurred_at DESC, id DESC").Limit(page.QueryLimit())).Scan(&rows).Error
+	if err != nil {
+		return contract.AuditEventList{}, fmt.Errorf("list audit events agency_id=%s: %w", caller.AgencyID, err)
+	}
+	rows, nextCursor, err := paging.Trim(page, rows, listedEvent.getSortKey)
+	items := make([]contract.AuditEvent, len(rows))
+	for index, row := range rows {
+		items[index] = row.toContract()
+	}
+	return contract.AuditEventList{Items: items, NextCursor: nextCursor}, err
+}
+
+func filterEvents(query *gorm.DB, params contract.ListAuditEventsParams) *gorm.DB {
+	if params.Patient != nil {
+		query = query.Where("patient_ids @> ?", database.UUIDArray{*params.Patient})
+	}
+	if params.Staff != nil {
+		query = query.Where("staff_id = ?", *params.Staff)
+	}
+	if params.From != nil {
+		query = query.Where("occurred_at >= ?", calendar.GetDayStart(*params.From))
+	}
+	if params.To != nil {
+		query = query.Where("occurred_at < ?", calendar.GetDayEnd(*params.To))
+	}
+	return query
+}
