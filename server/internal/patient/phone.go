@@ -1,0 +1,31 @@
+package patient
+
+import (
+	"regexp"
+	"strings"
+
+	"github.com/nyaruka/phonenumbers"
+	"golang.org/x/text/unicode/norm"
+)
+
+const phoneRegion = "JP"
+
+var (
+	// A Japanese keyboard produces U+2212 or U+30FC where a hyphen is meant.
+	phoneSeparatorPattern = regexp.MustCompile(`[\s().\p{Pd}\x{2212}\x{30FC}]`)
+	// libphonenumber alone would accept letters, extensions and a missing leading zero.
+	phoneDigitsPattern = regexp.MustCompile(`^[0+][0-9]+$`)
+)
+
+// formatPhone returns input in national format with hyphens, and whether it is a Japanese number.
+func formatPhone(input string) (string, bool) {
+	digits := phoneSeparatorPattern.ReplaceAllString(strings.TrimSpace(norm.NFKC.String(input)), "")
+	if !phoneDigitsPattern.MatchString(digits) {
+		return "", false
+	}
+	number, err := phonenumbers.Parse(digits, phoneRegion)
+	if err != nil || !phonenumbers.IsValidNumberForRegion(number, phoneRegion) {
+		return "", false
+	}
+	return phonenumbers.Format(number, phonenumbers.NATIONAL), true
+}
