@@ -5,26 +5,31 @@ import { isEffectiveRecord } from './visitRecord';
 import { isUnusualVital, type VitalName } from './vitals';
 
 export const TREND_DAY_COUNTS = [30, 90] as const;
+const MIN_SECTION_COUNT = 2;
 const MAX_SECTION_COUNT = 4;
 
 interface MeasureDefinition {
   vitalNames: readonly [VitalName, ...VitalName[]];
   /** Always on the axis, so that ordinary variation looks flat. */
   baseRange: readonly number[];
-  /** The smallest distance between two axis labels. */
-  baseStep: number;
+  /** The distances between axis labels, smallest first. The last spans the whole valid range. */
+  steps: readonly number[];
 }
 
 export const MEASURES = {
-  temperature: { vitalNames: ['tempC'], baseRange: [36, 38], baseStep: 1 },
-  pulse: { vitalNames: ['pulse'], baseRange: [60, 100], baseStep: 20 },
+  temperature: { vitalNames: ['tempC'], baseRange: [36, 38], steps: [1, 2] },
+  pulse: { vitalNames: ['pulse'], baseRange: [60, 100], steps: [20, 50] },
   bloodPressure: {
     vitalNames: ['bpSys', 'bpDia'],
     baseRange: [60, 150],
-    baseStep: 30,
+    steps: [30, 50, 100],
   },
-  spo2: { vitalNames: ['spo2'], baseRange: [90, 100], baseStep: 5 },
-  weight: { vitalNames: ['weightKg'], baseRange: [], baseStep: 1 },
+  spo2: { vitalNames: ['spo2'], baseRange: [90, 100], steps: [5, 10, 25] },
+  weight: {
+    vitalNames: ['weightKg'],
+    baseRange: [],
+    steps: [1, 2, 5, 10, 25, 100],
+  },
 } as const satisfies Record<string, MeasureDefinition>;
 
 export type Measure = keyof typeof MEASURES;
@@ -79,18 +84,23 @@ export interface ValueAxis {
   sectionCount: number;
 }
 
-/** Returns an axis of 2 to 4 sections with whole-number labels. `values` is not empty. */
+/** Returns the finest axis that holds `values` in 2 to 4 sections. `values` is not empty. */
 export function getValueAxis(measure: Measure, values: number[]): ValueAxis {
-  const { baseRange, baseStep } = MEASURES[measure];
+  const { baseRange, steps } = MEASURES[measure];
   const lowest = Math.min(...baseRange, ...values);
   const highest = Math.max(...baseRange, ...values);
-  for (let step: number = baseStep; ; step += baseStep) {
+  const axes = steps.map(step => {
     const minimum = Math.floor(lowest / step) * step;
     const sectionCount = Math.ceil((highest - minimum) / step);
-    if (sectionCount <= MAX_SECTION_COUNT) {
-      return { minimum, step, sectionCount: Math.max(sectionCount, 2) };
-    }
-  }
+    return {
+      minimum,
+      step,
+      sectionCount: Math.max(sectionCount, MIN_SECTION_COUNT),
+    };
+  });
+  return axes.reduce((chosen, coarser) =>
+    chosen.sectionCount <= MAX_SECTION_COUNT ? chosen : coarser,
+  );
 }
 
 export interface Point {
