@@ -2,7 +2,6 @@ import type { patients as source } from '../ja/patients';
 
 export const patients: typeof source = {
   age: 'Age {{age}}',
-  ageAndSex: '{{age}} · {{sex}}',
   number: 'No. {{patientNo}}',
   bornOn: 'Born {{date}}',
   allergyLabel: 'Allergies: {{allergies}}',
@@ -46,14 +45,25 @@ export const patients: typeof source = {
     add: 'New patient',
     noNextVisit: 'No visit planned',
     cachedOnly: 'Offline: showing only patients saved on this phone',
-    noMatchTitle: 'No matching patients',
-    noMatchMessage: 'Try part of the kana reading, or the patient number.',
-    noAssignedTitle: 'No patients assigned to you',
-    noAssignedMessage: 'An admin assigns patients.',
     showAll: 'Look in all patients',
-    emptyTitle: 'No patients yet',
-    emptyAdminMessage: 'Add the first one with “New patient”.',
-    emptyNurseMessage: 'Patients appear here once an admin adds them.',
+    empty: {
+      noMatch: {
+        title: 'No matching patients',
+        message: 'Try part of the kana reading, or the patient number.',
+      },
+      noAssigned: {
+        title: 'No patients assigned to you',
+        message: 'An admin assigns patients.',
+      },
+      admin: {
+        title: 'No patients yet',
+        message: 'Add the first one with “New patient” in the patient list.',
+      },
+      nurse: {
+        title: 'No patients yet',
+        message: 'Patients appear here once an admin adds them.',
+      },
+    },
     pickerTitle: 'Choose a patient',
   },
   instruction: {
@@ -81,7 +91,10 @@ export const patients: typeof source = {
     title: 'Which visit is this record for?',
     noOpenVisits: 'No visit of today or yesterday is waiting for a record.',
     visitsUnknown: 'The schedule could not be checked.',
-    startNow: 'Record an unplanned visit starting now',
+    unplanned: 'Unplanned visit',
+    type: 'Visit type',
+    duration: 'Planned length',
+    startNow: 'Record a visit starting now',
   },
   trend: {
     title: 'Vital trends',
@@ -137,7 +150,6 @@ export const patients: typeof source = {
     title: 'Is this person already registered?',
     message: 'A patient has the same name and birth date ({{patients}})',
     confirm: 'Save as a different person',
-    cancel: 'Keep editing',
   },
   conflict: {
     title: 'The same fields were changed on another device',

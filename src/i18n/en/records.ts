@@ -5,7 +5,13 @@ export const records: typeof source = {
   pending: 'Waiting',
   noText: 'No text',
   photoCount: 'Photos: {{total}}',
-  pulseSummary: 'P {{value}}',
+  summary: {
+    temperature: '{{value}}{{unit}}',
+    pulse: 'P {{value}}',
+    bloodPressure: '{{value}}',
+    spo2: 'SpO₂ {{value}}{{unit}}',
+    weight: '{{value}} {{unit}}',
+  },
   list: {
     title: 'Past Records',
     emptyTitle: 'No records yet',
@@ -14,17 +20,15 @@ export const records: typeof source = {
   },
   detail: {
     title: 'Visit record',
+    visit: 'Visit',
     time: 'Time',
-    timeWithDuration: '{{range}} ({{duration}})',
     author: 'Author',
     vitals: 'Vitals',
     noVitals: 'Not measured',
     body: 'Notes',
-    handover: 'Handover',
     photos: 'Photos',
     billing: 'Billing',
-    submitted: 'Submitted {{time}}',
-    edited: 'Last changed by {{name}}',
+    lastSaved: 'Saved by {{name}}, {{time}}',
     edit: 'Edit',
     restriction: {
       locked: 'Billing is confirmed, so only an admin can edit this.',
@@ -40,7 +44,6 @@ export const records: typeof source = {
     reason: 'Reason',
     reasonExample: 'e.g. Entered for the wrong patient',
     confirm: 'Void',
-    done: 'The record was voided',
     banner: 'Voided by {{name}} on {{time}}. Reason: {{reason}}',
   },
   revisions: {
@@ -53,7 +56,6 @@ export const records: typeof source = {
     before: 'Before',
     after: 'After',
     none: 'None',
-    quantity: '{{name}} ×{{quantity}}',
     billingFacts: 'Billing facts',
   },
 };

@@ -1,6 +1,5 @@
 export const patients = {
   age: '{{age}}歳',
-  ageAndSex: '{{age}} {{sex}}',
   number: 'No. {{patientNo}}',
   bornOn: '{{date}}生',
   allergyLabel: 'アレルギー：{{allergies}}',
@@ -41,14 +40,25 @@ export const patients = {
     noNextVisit: '訪問予定なし',
     cachedOnly:
       'オフラインのため、この端末に保存された利用者だけを表示しています',
-    noMatchTitle: '該当する利用者がいません',
-    noMatchMessage: 'ふりがなの一部や利用者番号でも探せます。',
-    noAssignedTitle: '担当の利用者はいません',
-    noAssignedMessage: '担当は管理者が設定します。',
     showAll: 'すべての利用者から探す',
-    emptyTitle: '利用者はまだいません',
-    emptyAdminMessage: '「新しい利用者」から最初の方を登録しましょう。',
-    emptyNurseMessage: '管理者が登録すると、ここに表示されます。',
+    empty: {
+      noMatch: {
+        title: '該当する利用者がいません',
+        message: 'ふりがなの一部や利用者番号でも探せます。',
+      },
+      noAssigned: {
+        title: '担当の利用者はいません',
+        message: '担当は管理者が設定します。',
+      },
+      admin: {
+        title: '利用者はまだいません',
+        message: '利用者の一覧にある「新しい利用者」から登録できます。',
+      },
+      nurse: {
+        title: '利用者はまだいません',
+        message: '管理者が登録すると、ここに表示されます。',
+      },
+    },
     pickerTitle: '利用者を選ぶ',
   },
   instruction: {
@@ -75,7 +85,10 @@ export const patients = {
     title: 'どの訪問を記録しますか？',
     noOpenVisits: '今日と昨日に、未記録の訪問はありません。',
     visitsUnknown: '訪問の予定を確認できません。',
-    startNow: '予定にない訪問を、いまから記録する',
+    unplanned: '予定にない訪問',
+    type: '訪問の種類',
+    duration: '予定の時間',
+    startNow: 'いまから訪問を記録する',
   },
   trend: {
     title: 'バイタルの推移',
@@ -129,7 +142,6 @@ export const patients = {
     title: '同じ方が登録されていませんか？',
     message: '氏名と生年月日が同じ利用者がいます（{{patients}}）',
     confirm: '別の方として保存する',
-    cancel: '入力に戻る',
   },
   conflict: {
     title: '同じ項目がほかの端末で変更されました',

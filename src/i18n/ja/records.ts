@@ -3,7 +3,13 @@ export const records = {
   pending: '送信待ち',
   noText: '本文なし',
   photoCount: '写真{{total}}枚',
-  pulseSummary: '脈 {{value}}',
+  summary: {
+    temperature: '{{value}}{{unit}}',
+    pulse: '脈 {{value}}',
+    bloodPressure: '{{value}}',
+    spo2: 'SpO₂ {{value}}{{unit}}',
+    weight: '{{value}}{{unit}}',
+  },
   list: {
     title: '過去の記録',
     emptyTitle: '記録はまだありません',
@@ -12,17 +18,15 @@ export const records = {
   },
   detail: {
     title: '訪問記録',
+    visit: '訪問',
     time: '実施時間',
-    timeWithDuration: '{{range}}（{{duration}}）',
     author: '記録者',
     vitals: 'バイタル',
     noVitals: '測定なし',
     body: '記録',
-    handover: '申し送り',
     photos: '写真',
     billing: '算定',
-    submitted: '{{time}} 提出',
-    edited: '{{name}}さんが最後に変更',
+    lastSaved: '{{time}} に{{name}}さんが保存',
     edit: '編集する',
     restriction: {
       locked: '算定が確定したため、管理者だけが編集できます。',
@@ -38,7 +42,6 @@ export const records = {
     reason: '理由',
     reasonExample: '例：別の利用者の記録を誤って入力',
     confirm: '無効にする',
-    done: '記録を無効にしました',
     banner: '{{time}} に{{name}}さんが無効にしました。理由：{{reason}}',
   },
   revisions: {
@@ -51,7 +54,6 @@ export const records = {
     before: '変更前',
     after: '変更後',
     none: 'なし',
-    quantity: '{{name}} ×{{quantity}}',
     billingFacts: '算定の前提',
   },
 };

@@ -1,6 +1,42 @@
-import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/Skeleton';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Patient } from '../../api/schema.generated';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from '../../components/FloatingButton';
+import { Screen } from '../../components/Screen';
+import { useProfile } from '../../queries/session';
+import { PatientSearchView } from './list/PatientSearchView';
 
 export function PatientListScreen(): ReactElement {
-  return <Skeleton />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useProfile().role === 'admin';
+  const openPatient = useCallback(
+    ({ id }: Patient) =>
+      navigation.navigate('PatientDetail', { patientId: id }),
+    [navigation],
+  );
+  return (
+    <Screen>
+      <PatientSearchView
+        title={t('common.tabs.Patients')}
+        onSelect={openPatient}
+        contentStyle={isAdmin && styles.aboveButton}
+      />
+      {isAdmin && (
+        <FloatingButton
+          label={t('patients.list.add')}
+          onPress={() => navigation.navigate('PatientForm', {})}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  aboveButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});
