@@ -3,8 +3,9 @@ import type {
   BilledRecord,
   BillingCode,
   Patient,
+  Visit,
 } from '../../api/schema.generated';
-import { getMonth, getTokyoDate } from '../calendar';
+import { getMonth, getTokyoDate, MINUTE_MS, toEpochMs } from '../calendar';
 import { groupBy } from '../groupBy';
 import { isDateCoveredByInstruction } from '../instruction';
 import {
@@ -91,7 +92,7 @@ function listPatientFlags(
   return flags;
 }
 
-export function isRecordInMonth(record: BilledRecord, month: string): boolean {
+function isRecordInMonth(record: BilledRecord, month: string): boolean {
   return getMonth(getTokyoDate(record.startedAt)) === month;
 }
 
@@ -168,4 +169,16 @@ export function reviewMonth({
       return reviewPatientRecords(feeTable, month, patient, patientRecords);
     })
     .sort((first, second) => compareRecords(first.record, second.record));
+}
+
+/** Returns the visits that are over and have neither a submitted record nor a cancellation. */
+export function listUnrecordedVisits(
+  visits: readonly Visit[],
+  nowMs: number,
+): Visit[] {
+  return visits.filter(
+    ({ status, start, durationMin }) =>
+      (status === 'planned' || status === 'inProgress') &&
+      toEpochMs(start) + durationMin * MINUTE_MS <= nowMs,
+  );
 }

@@ -46,23 +46,43 @@ export function listUsualCodes(context: BillingContext): BillingCode[] {
   });
 }
 
-function evaluateAlone(context: BillingContext, code: BillingCode): Reason | undefined {
+function evaluateAlone(
+  context: BillingContext,
+  code: BillingCode,
+): Reason | undefined {
   return evaluateItem(context, createDefaultItem(context, code, []), []);
 }
 
 /** Returns why the visit's usual basic fee cannot be billed. */
-export function findNoChargeReason(context: BillingContext): Reason | undefined {
+export function findNoChargeReason(
+  context: BillingContext,
+): Reason | undefined {
   const [basicFee] = listUsualCodes(context);
   return basicFee && evaluateAlone(context, basicFee);
 }
 
 /** `other` and `inapplicable` are folded away. */
-export type EntrySections = Record<BillingCode['group'] | 'other' | 'inapplicable', BillingCode[]>;
+export type EntrySections = Record<
+  BillingCode['group'] | 'other' | 'inapplicable',
+  BillingCode[]
+>;
 
 /** Lists every item of the visit's insurance, and the `pinnedItems` of either, which are never folded. */
-export function listEntrySections(context: BillingContext, pinnedItems: readonly BillingItem[]): EntrySections {
-  const unfoldedCodes = new Set([...listUsualCodes(context), ...pinnedItems.map(item => item.code)]);
-  const sections: EntrySections = { basic: [], addition: [], noCharge: [], other: [], inapplicable: [] };
+export function listEntrySections(
+  context: BillingContext,
+  pinnedItems: readonly BillingItem[],
+): EntrySections {
+  const unfoldedCodes = new Set([
+    ...listUsualCodes(context),
+    ...pinnedItems.map(item => item.code),
+  ]);
+  const sections: EntrySections = {
+    basic: [],
+    addition: [],
+    noCharge: [],
+    other: [],
+    inapplicable: [],
+  };
   for (const code of context.feeTable.codes.values()) {
     if (unfoldedCodes.has(code)) {
       sections[code.group].push(code);

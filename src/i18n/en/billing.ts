@@ -11,10 +11,14 @@ export const billing: typeof source = {
   andMore: '{{name}} +{{itemCount}}',
   noItems: 'No billing items',
   notice: {
-    feeTableMissing: 'The billing items are not on this phone. Tap to load them where you have signal',
-    historyUnknown: 'This month’s billing is not on this phone, so management fees and monthly items are not suggested. You can still choose them',
-    careLevelMissing: 'The care level is missing. Add it to the patient, or choose the items yourself',
-    outsideInstruction: 'This visit is outside the instruction period. You can still submit',
+    feeTableMissing:
+      'The billing items are not on this phone. Tap to load them where you have signal',
+    historyUnknown:
+      'This month’s billing is not on this phone, so management fees and monthly items are not suggested. You can still choose them',
+    careLevelMissing:
+      'The care level is missing. Add it to the patient, or choose the items yourself',
+    outsideInstruction:
+      'This visit is outside the instruction period. You can still submit',
   },
   section: {
     suggestion: 'Suggested: {{amount}}',
@@ -41,6 +45,7 @@ export const billing: typeof source = {
     quantity: '×{{quantity}}',
     decrease: 'Decrease quantity',
     increase: 'Increase quantity',
+    needsItem: 'Choose an item',
     override: 'Allow items that fail a condition',
     overrideHint: 'At your own judgment. The record stays flagged',
   },
@@ -109,8 +114,10 @@ export const billing: typeof source = {
     eveningOrEarlyStart: 'For a start at 6:00–8:00 or 18:00–22:00',
     lateNightStart: 'For a start at 22:00–6:00',
     daytimeRate: 'For a start at 8:00–18:00',
-    eveningOrEarlyRate: 'For a start at 6:00–8:00 or 18:00–22:00, except the month’s first emergency',
-    lateNightRate: 'For a start at 22:00–6:00, except the month’s first emergency',
+    eveningOrEarlyRate:
+      'For a start at 6:00–8:00 or 18:00–22:00, except the month’s first emergency',
+    lateNightRate:
+      'For a start at 22:00–6:00, except the month’s first emergency',
     secondOrLaterVisitOfDay: 'For the day’s second visit',
     thirdOrLaterVisitOfDay: 'For the day’s third visit',
     atMostTwoVisitsInDay: 'This day has three or more visits',
@@ -129,7 +136,6 @@ export const billing: typeof source = {
   },
   review: {
     title: 'Billing review',
-    filter: 'Records to show',
     tab: {
       submitted: 'Open {{recordCount}}',
       locked: 'Confirmed {{recordCount}}',
@@ -139,7 +145,7 @@ export const billing: typeof source = {
     clean: 'No problems',
     unrecorded: 'Visits without a record',
     lockedFlagged: 'Confirmed records with a flag: {{recordCount}}',
-    select: 'Select {{name}}',
+    select: 'Select {{name}} {{date}}',
     selectAll: 'Select all',
     deselectAll: 'Select none',
     selectPrompt: 'Select records to confirm',
@@ -148,14 +154,27 @@ export const billing: typeof source = {
     confirmMessage: 'Only admins can edit a confirmed record.',
     confirm: 'Confirm',
     confirmed: '{{recordCount}} confirmed',
-    skipped: '{{recordCount}} changed after being shown and not confirmed: {{names}}',
+    partlyConfirmed: '{{recordCount}} could not be confirmed',
+    skipped:
+      '{{recordCount}} changed after being shown and not confirmed: {{names}}',
     empty: {
-      submitted: { title: 'Nothing to confirm', message: 'Submitted records appear here.' },
-      locked: { title: 'Nothing confirmed yet', message: 'Select records under “Open” to confirm them.' },
-      unrecorded: { title: 'Every visit has a record', message: 'Past visits without a record appear here.' },
+      submitted: {
+        title: 'Nothing to confirm',
+        message: 'Submitted records appear here.',
+      },
+      locked: {
+        title: 'Nothing confirmed yet',
+        message: 'Select records under “Open” to confirm them.',
+      },
+      unrecorded: {
+        title: 'Every visit has a record',
+        message: 'Past visits without a record appear here.',
+      },
     },
     exportCsv: 'Export CSV',
-    exportMessage: 'Exports the billing of {{month}} as CSV for Excel. It holds patients’ names, so take care where you send it.',
+    shareCsv: 'Share CSV',
+    exportMessage:
+      'Exports the billing of {{month}} as CSV for Excel. It holds patients’ names, so take care where you send it.',
     exportUnconfirmed: 'Includes unconfirmed records: {{recordCount}}',
   },
   record: {
@@ -174,7 +193,8 @@ export const billing: typeof source = {
   facts: {
     title: 'Billing facts',
     edit: 'Change billing facts',
-    message: 'As registered when the record was submitted. A change applies to this record only.',
+    message:
+      'As registered when the record was submitted. A change applies to this record only.',
     useCurrent: 'Use what is registered now',
     profession: 'Profession',
     insuranceType: 'Insurance',
@@ -191,13 +211,15 @@ export const billing: typeof source = {
   },
   recordExport: {
     open: 'Export records as PDF',
-    message: 'Exports the submitted records as an A4 PDF with the content of 訪問看護記録書Ⅱ.',
+    message:
+      'Exports the submitted records as an A4 PDF with the content of 訪問看護記録書Ⅱ.',
     period: 'Period',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     threeMonths: '3 months',
-    from: 'From',
-    to: 'To',
+    start: 'From',
+    end: 'To',
+    endBeforeStart: 'The end is before the start',
     tooLong: 'Choose at most {{dayCount}} days',
     share: 'Share PDF',
   },

@@ -9,9 +9,12 @@ export const billing = {
   andMore: '{{name}} ほか{{itemCount}}件',
   noItems: '算定項目はありません',
   notice: {
-    feeTableMissing: '算定項目がこの端末にありません。電波の届く場所でタップして読み込んでください',
-    historyUnknown: '今月の算定履歴がこの端末にないため、管理療養費と月1回の加算は候補に含めていません。必要なら項目から選べます',
-    careLevelMissing: '要介護度が未登録です。利用者情報に登録するか、項目を自分で選んでください',
+    feeTableMissing:
+      '算定項目がこの端末にありません。電波の届く場所でタップして読み込んでください',
+    historyUnknown:
+      '今月の算定履歴がこの端末にないため、管理療養費と月1回の加算は候補に含めていません。必要なら項目から選べます',
+    careLevelMissing:
+      '要介護度が未登録です。利用者情報に登録するか、項目を自分で選んでください',
     outsideInstruction: '指示書の期間外の訪問です。提出はできます',
   },
   section: {
@@ -39,6 +42,7 @@ export const billing = {
     quantity: '{{quantity}}回',
     decrease: '回数を減らす',
     increase: '回数を増やす',
+    needsItem: '項目を選択',
     override: '条件に合わない項目も選ぶ',
     overrideHint: '管理者の判断で算定します。指摘は表示されたままになります',
   },
@@ -107,7 +111,8 @@ export const billing = {
     eveningOrEarlyStart: '6〜8時・18〜22時の開始が対象です',
     lateNightStart: '22〜6時の開始が対象です',
     daytimeRate: '8〜18時の開始が対象です',
-    eveningOrEarlyRate: '6〜8時・18〜22時の開始が対象です（月の最初の緊急訪問を除く）',
+    eveningOrEarlyRate:
+      '6〜8時・18〜22時の開始が対象です（月の最初の緊急訪問を除く）',
     lateNightRate: '22〜6時の開始が対象です（月の最初の緊急訪問を除く）',
     secondOrLaterVisitOfDay: '同じ日の2回目の訪問が対象です',
     thirdOrLaterVisitOfDay: '同じ日の3回目の訪問が対象です',
@@ -127,7 +132,6 @@ export const billing = {
   },
   review: {
     title: '算定の確認',
-    filter: '表示する記録',
     tab: {
       submitted: '未確定 {{recordCount}}',
       locked: '確定済み {{recordCount}}',
@@ -137,7 +141,7 @@ export const billing = {
     clean: '問題なし',
     unrecorded: '記録のない訪問',
     lockedFlagged: '確定済みの記録{{recordCount}}件にも指摘があります',
-    select: '{{name}}を選択',
+    select: '{{name}} {{date}}を選択',
     selectAll: 'すべて選択',
     deselectAll: '選択を解除',
     selectPrompt: '確定する記録を選択',
@@ -146,14 +150,27 @@ export const billing = {
     confirmMessage: '確定した記録は、管理者だけが編集できます。',
     confirm: '確定する',
     confirmed: '{{recordCount}}件を確定しました',
-    skipped: '表示後に変更されたため、{{recordCount}}件は確定していません：{{names}}',
+    partlyConfirmed: '{{recordCount}}件を確定できませんでした',
+    skipped:
+      '表示後に変更されたため、{{recordCount}}件は確定していません：{{names}}',
     empty: {
-      submitted: { title: '未確定の記録はありません', message: '提出された記録はここに並びます。' },
-      locked: { title: '確定済みの記録はありません', message: '「未確定」で記録を選んで確定します。' },
-      unrecorded: { title: '記録のない訪問はありません', message: '予定の時刻を過ぎても記録がない訪問はここに並びます。' },
+      submitted: {
+        title: '未確定の記録はありません',
+        message: '提出された記録はここに並びます。',
+      },
+      locked: {
+        title: '確定済みの記録はありません',
+        message: '「未確定」で記録を選んで確定します。',
+      },
+      unrecorded: {
+        title: '記録のない訪問はありません',
+        message: '予定の時刻を過ぎても記録がない訪問はここに並びます。',
+      },
     },
     exportCsv: 'CSVを書き出す',
-    exportMessage: '{{month}}の算定を、Excelで開けるCSVにします。利用者の氏名を含むため、送り先にご注意ください。',
+    shareCsv: 'CSVを共有する',
+    exportMessage:
+      '{{month}}の算定を、Excelで開けるCSVにします。利用者の氏名を含むため、送り先にご注意ください。',
     exportUnconfirmed: '未確定の記録{{recordCount}}件も含まれます',
   },
   record: {
@@ -194,8 +211,9 @@ export const billing = {
     thisMonth: '今月',
     lastMonth: '先月',
     threeMonths: '3か月',
-    from: '開始日',
-    to: '終了日',
+    start: '開始日',
+    end: '終了日',
+    endBeforeStart: '終了日は開始日以降にしてください',
     tooLong: '期間は{{dayCount}}日以内にしてください',
     share: 'PDFを共有する',
   },

@@ -13,7 +13,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Typography } from '../../components/Typography';
 import type { BillingContext } from '../../domain/billing/context';
-import { INSURANCE_UNITS, type BillingItem } from '../../domain/billing/feeTable';
+import {
+  INSURANCE_UNITS,
+  type BillingItem,
+} from '../../domain/billing/feeTable';
 import { listEntrySections } from '../../domain/billing/selection';
 import { priceItems } from '../../domain/billing/totals';
 import { joinParts } from '../../i18n/formatters';
@@ -37,14 +40,26 @@ interface Props {
   children?: ReactNode;
 }
 
-export function BillingEntry({ context, patientName, items, allowsOverride = false, action, onChange, onClose, children }: Props): ReactElement {
+export function BillingEntry({
+  context,
+  patientName,
+  items,
+  allowsOverride = false,
+  action,
+  onChange,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { agency } = useProfile();
   const [overridesRules, setOverridesRules] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   // Items selected when the list opened or folded stay unfolded, so a tap never moves its row.
   const [pinnedItems, setPinnedItems] = useState(items);
-  const sections = listEntrySections(context, isExpanded ? pinnedItems : [...pinnedItems, ...items]);
+  const sections = listEntrySections(
+    context,
+    isExpanded ? pinnedItems : [...pinnedItems, ...items],
+  );
 
   function renderSection(name: keyof typeof sections): ReactNode {
     return (
@@ -53,7 +68,14 @@ export function BillingEntry({ context, patientName, items, allowsOverride = fal
           <SectionTitle title={t(`billing.entry.${name}`)} />
           <RowsCard>
             {sections[name].map(code => (
-              <BillingItemRow key={code.code} context={context} code={code} items={items} overridesRules={overridesRules} onChange={onChange} />
+              <BillingItemRow
+                key={code.code}
+                context={context}
+                code={code}
+                items={items}
+                overridesRules={overridesRules}
+                onChange={onChange}
+              />
             ))}
           </RowsCard>
         </Fragment>
@@ -71,7 +93,11 @@ export function BillingEntry({ context, patientName, items, allowsOverride = fal
       <Screen>
         <ScreenHeader
           title={t('billing.title')}
-          subtitle={joinParts(patientName, t(`common.insuranceType.${context.insuranceType}`), t('billing.revision', { revision: agency.feeRevision }))}
+          subtitle={joinParts(
+            patientName,
+            t(`common.insuranceType.${context.insuranceType}`),
+            t('billing.revision', { revision: agency.feeRevision }),
+          )}
           onBack={onClose}
         />
         <ScreenBody>
@@ -79,25 +105,45 @@ export function BillingEntry({ context, patientName, items, allowsOverride = fal
           {(['basic', 'addition', 'noCharge'] as const).map(renderSection)}
           {allowsOverride && (
             <RowsCard>
-              <CheckboxRow title={t('billing.entry.override')} subtitle={t('billing.entry.overrideHint')} checked={overridesRules} onChange={setOverridesRules} />
+              <CheckboxRow
+                title={t('billing.entry.override')}
+                subtitle={t('billing.entry.overrideHint')}
+                checked={overridesRules}
+                onChange={setOverridesRules}
+              />
             </RowsCard>
           )}
           <Button
             variant="link"
             icon={isExpanded ? ChevronUp : ChevronDown}
-            label={t(isExpanded ? 'billing.entry.hideOther' : 'billing.entry.showOther')}
+            label={t(
+              isExpanded
+                ? 'billing.entry.hideOther'
+                : 'billing.entry.showOther',
+            )}
             onPress={toggleExpansion}
           />
-          {isExpanded && (['other', 'inapplicable'] as const).map(renderSection)}
+          {isExpanded &&
+            (['other', 'inapplicable'] as const).map(renderSection)}
         </ScreenBody>
         <ScreenFooter>
           <ButtonRow weights={[4, 3]}>
             <View accessible role="status" aria-live="polite">
-              <Typography variant="caption" color="textMuted" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+              <Typography
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+              >
                 {t('billing.totalOfItems', { itemCount: items.length })}
               </Typography>
-              <Typography variant="display" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
-                {formatTotal(priceItems(items), INSURANCE_UNITS[context.insuranceType])}
+              <Typography
+                variant="display"
+                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+              >
+                {formatTotal(
+                  priceItems(items),
+                  INSURANCE_UNITS[context.insuranceType],
+                )}
               </Typography>
             </View>
             {action}

@@ -9,13 +9,26 @@ import { FieldError } from '../../components/FieldFrame';
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
 import type { BillingContext } from '../../domain/billing/context';
-import { evaluateItem, findConflictingItem } from '../../domain/billing/evaluator';
+import {
+  evaluateItem,
+  findConflictingItem,
+} from '../../domain/billing/evaluator';
 import type { BillingItem } from '../../domain/billing/feeTable';
-import { createDefaultItem, getMaxQuantity, isPerSession } from '../../domain/billing/quantities';
+import {
+  createDefaultItem,
+  getMaxQuantity,
+  isPerSession,
+} from '../../domain/billing/quantities';
 import { changeQuantity, toggleItem } from '../../domain/billing/selection';
 import { priceItems } from '../../domain/billing/totals';
 import { sizes, spacing } from '../../theme';
-import { describeAvailableItem, describeReason, formatQuantity, formatTotal, getItemName } from './billingText';
+import {
+  describeAvailableItem,
+  describeReason,
+  formatQuantity,
+  formatTotal,
+  getItemName,
+} from './billingText';
 
 interface QuantityStepperProps {
   quantity: number;
@@ -23,13 +36,29 @@ interface QuantityStepperProps {
   onChange(quantity: number): void;
 }
 
-function QuantityStepper({ quantity, maxQuantity, onChange }: QuantityStepperProps): ReactElement {
+function QuantityStepper({
+  quantity,
+  maxQuantity,
+  onChange,
+}: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
-      <IconButton icon={Minus} label={t('billing.entry.decrease')} disabled={quantity <= 1} onPress={() => onChange(quantity - 1)} />
-      <Typography variant="heading">{t('billing.entry.quantity', { quantity })}</Typography>
-      <IconButton icon={Plus} label={t('billing.entry.increase')} disabled={quantity >= maxQuantity} onPress={() => onChange(quantity + 1)} />
+      <IconButton
+        icon={Minus}
+        label={t('billing.entry.decrease')}
+        disabled={quantity <= 1}
+        onPress={() => onChange(quantity - 1)}
+      />
+      <Typography variant="heading">
+        {t('billing.entry.quantity', { quantity })}
+      </Typography>
+      <IconButton
+        icon={Plus}
+        label={t('billing.entry.increase')}
+        disabled={quantity >= maxQuantity}
+        onPress={() => onChange(quantity + 1)}
+      />
     </View>
   );
 }
@@ -43,14 +72,25 @@ interface Props {
   onChange(items: BillingItem[]): void;
 }
 
-export function BillingItemRow({ context, code, items, overridesRules, onChange }: Props): ReactElement {
+export function BillingItemRow({
+  context,
+  code,
+  items,
+  overridesRules,
+  onChange,
+}: Props): ReactElement {
   const selectedItem = items.find(item => item.code === code);
   const item = selectedItem ?? createDefaultItem(context, code, items);
   const reason = evaluateItem(context, item, items);
-  const isBlocked = overridesRules ? findConflictingItem(code, items) !== undefined : reason !== undefined;
+  const isBlocked = overridesRules
+    ? findConflictingItem(code, items) !== undefined
+    : reason !== undefined;
   const isDisabled = isBlocked && !selectedItem;
-  const hasStepper = selectedItem !== undefined && code.maxQuantity > 1 && !isPerSession(code);
-  const description = reason ? describeReason(reason) : describeAvailableItem(context, code);
+  const hasStepper =
+    selectedItem !== undefined && code.maxQuantity > 1 && !isPerSession(code);
+  const description = reason
+    ? describeReason(reason)
+    : describeAvailableItem(context, code);
   const hasError = selectedItem !== undefined && reason !== undefined;
 
   return (
@@ -62,7 +102,10 @@ export function BillingItemRow({ context, code, items, overridesRules, onChange 
         disabled={isDisabled}
         onChange={() => onChange(toggleItem(context, items, code))}
         trailing={
-          <Typography variant="label" color={isDisabled ? 'textDisabled' : 'text'}>
+          <Typography
+            variant="label"
+            color={isDisabled ? 'textDisabled' : 'text'}
+          >
             {formatTotal(priceItems([item]))}
           </Typography>
         }
@@ -73,8 +116,14 @@ export function BillingItemRow({ context, code, items, overridesRules, onChange 
           {hasStepper && (
             <QuantityStepper
               quantity={item.quantity}
-              maxQuantity={overridesRules ? code.maxQuantity : getMaxQuantity(context, code)}
-              onChange={quantity => onChange(changeQuantity(context, items, code, quantity))}
+              maxQuantity={
+                overridesRules
+                  ? code.maxQuantity
+                  : getMaxQuantity(context, code)
+              }
+              onChange={quantity =>
+                onChange(changeQuantity(context, items, code, quantity))
+              }
             />
           )}
         </View>
@@ -84,6 +133,10 @@ export function BillingItemRow({ context, code, items, overridesRules, onChange 
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm, paddingBottom: spacing.md, paddingLeft: sizes.checkbox + spacing.md },
+  details: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingLeft: sizes.checkbox + spacing.md,
+  },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

@@ -8,7 +8,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldFrame';
 import { Skeleton } from '../../components/Skeleton';
-import { isCharged, toEntries, toItems, type BillingItem, type FeeTable } from '../../domain/billing/feeTable';
+import {
+  isCharged,
+  toEntries,
+  toItems,
+  type BillingItem,
+  type FeeTable,
+} from '../../domain/billing/feeTable';
 import { priceItems } from '../../domain/billing/totals';
 import { isDateCoveredByInstruction } from '../../domain/instruction';
 import { spacing } from '../../theme';
@@ -25,10 +31,19 @@ interface Props extends EditedRecord {
   error?: string;
 }
 
-function BillingSectionContent({ feeTable, entries, onChange, error, ...editedRecord }: Props & { feeTable: FeeTable }): ReactElement {
+function BillingSectionContent({
+  feeTable,
+  entries,
+  onChange,
+  error,
+  ...editedRecord
+}: Props & { feeTable: FeeTable }): ReactElement {
   const { t } = useTranslation();
   const { patient } = editedRecord;
-  const { context, isHistoryLoading } = useRecordBilling(feeTable, editedRecord);
+  const { context, isHistoryLoading } = useRecordBilling(
+    feeTable,
+    editedRecord,
+  );
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const items = toItems(feeTable, entries);
 
@@ -44,17 +59,27 @@ function BillingSectionContent({ feeTable, entries, onChange, error, ...editedRe
   return (
     <View style={styles.section}>
       {items.length > 0 && <BillingSummary entries={priceItems(items)} />}
-      <BillingSuggestion context={context} items={items} isHistoryLoading={isHistoryLoading} onApply={changeItems} />
+      <BillingSuggestion
+        context={context}
+        items={items}
+        isHistoryLoading={isHistoryLoading}
+        onApply={changeItems}
+      />
       {error ? <FieldError message={error} /> : null}
       {!isHistoryLoading && <BillingNotices context={context} />}
-      {items.some(isCharged) && !isDateCoveredByInstruction(patient, context.date) && (
-        <Banner message={t('billing.notice.outsideInstruction')} />
-      )}
+      {items.some(isCharged) &&
+        !isDateCoveredByInstruction(patient, context.date) && (
+          <Banner message={t('billing.notice.outsideInstruction')} />
+        )}
       <Button
         compact
         variant="link"
         icon={ListChecks}
-        label={t(items.length > 0 ? 'billing.section.change' : 'billing.section.choose')}
+        label={t(
+          items.length > 0
+            ? 'billing.section.change'
+            : 'billing.section.choose',
+        )}
         onPress={openEntry}
       />
       {isEntryOpen && (
@@ -64,7 +89,12 @@ function BillingSectionContent({ feeTable, entries, onChange, error, ...editedRe
           items={items}
           onChange={changeItems}
           onClose={() => setIsEntryOpen(false)}
-          action={<Button label={t('common.done')} onPress={() => setIsEntryOpen(false)} />}
+          action={
+            <Button
+              label={t('common.done')}
+              onPress={() => setIsEntryOpen(false)}
+            />
+          }
         />
       )}
     </View>
@@ -79,7 +109,11 @@ export function BillingSection(props: Props): ReactElement {
     return <BillingSectionContent {...props} feeTable={feeTable} />;
   }
   return query.error ? (
-    <Banner icon={CloudOff} message={t('billing.notice.feeTableMissing')} onPress={() => query.refetch()} />
+    <Banner
+      icon={CloudOff}
+      message={t('billing.notice.feeTableMissing')}
+      onPress={() => query.refetch()}
+    />
   ) : (
     <Skeleton cardCount={1} />
   );

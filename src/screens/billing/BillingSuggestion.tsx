@@ -8,12 +8,25 @@ import { findNoChargeReason } from '../../domain/billing/selection';
 import { subtractItems, suggestItems } from '../../domain/billing/suggestion';
 import { priceItems } from '../../domain/billing/totals';
 import { joinParts } from '../../i18n/formatters';
-import { describeReason, formatItemNames, formatTotal, getItemStem } from './billingText';
+import {
+  describeReason,
+  formatItemNames,
+  formatTotal,
+  getItemStem,
+} from './billingText';
 import { describeChanges, SuggestionCard } from './SuggestionCard';
 
-function describeSuggestion(context: BillingContext, suggestedItems: BillingItem[]): string {
-  const reason = suggestedItems.some(isCharged) ? undefined : findNoChargeReason(context);
-  return joinParts(formatItemNames(suggestedItems, getItemStem), reason && describeReason(reason));
+function describeSuggestion(
+  context: BillingContext,
+  suggestedItems: BillingItem[],
+): string {
+  const reason = suggestedItems.some(isCharged)
+    ? undefined
+    : findNoChargeReason(context);
+  return joinParts(
+    formatItemNames(suggestedItems, getItemStem),
+    reason && describeReason(reason),
+  );
 }
 
 interface Props {
@@ -24,17 +37,34 @@ interface Props {
 }
 
 /** Offers the suggestion, and offers it again whenever the chosen items fall behind the visit's facts. */
-export function BillingSuggestion({ context, items, isHistoryLoading, onApply }: Props): ReactElement | null {
+export function BillingSuggestion({
+  context,
+  items,
+  isHistoryLoading,
+  onApply,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const suggestedItems = suggestItems(context, items);
   const amount = formatTotal(priceItems(suggestedItems));
-  const action = { applyLabel: t('billing.section.apply'), onApply: () => onApply(suggestedItems) };
+  const action = {
+    applyLabel: t('billing.section.apply'),
+    onApply: () => onApply(suggestedItems),
+  };
 
   if (items.length === 0) {
     return isHistoryLoading ? (
-      <SuggestionCard {...action} loading title={t('billing.title')} description={t('billing.section.checkingHistory')} />
+      <SuggestionCard
+        {...action}
+        loading
+        title={t('billing.title')}
+        description={t('billing.section.checkingHistory')}
+      />
     ) : (
-      <SuggestionCard {...action} title={t('billing.section.suggestion', { amount })} description={describeSuggestion(context, suggestedItems)} />
+      <SuggestionCard
+        {...action}
+        title={t('billing.section.suggestion', { amount })}
+        description={describeSuggestion(context, suggestedItems)}
+      />
     );
   }
   const hasInvalidItem = items.some(item => evaluateItem(context, item, items));
@@ -45,7 +75,11 @@ export function BillingSuggestion({ context, items, isHistoryLoading, onApply }:
   return (
     <>
       {hasInvalidItem && <Banner message={t('billing.section.outdated')} />}
-      <SuggestionCard {...action} title={t('billing.section.revisedSuggestion', { amount })} description={describeChanges(items, suggestedItems)} />
+      <SuggestionCard
+        {...action}
+        title={t('billing.section.revisedSuggestion', { amount })}
+        description={describeChanges(items, suggestedItems)}
+      />
     </>
   );
 }

@@ -8,7 +8,11 @@ import { formatQuantity, formatTotal, getItemName } from './billingText';
 import { useFeeTable } from './useFeeTable';
 
 /** A record's entries and their total, read-only. */
-export function BillingSummary({ entries }: { entries: readonly PricedEntry[] }): ReactElement {
+export function BillingSummary({
+  entries,
+}: {
+  entries: readonly PricedEntry[];
+}): ReactElement {
   const { t } = useTranslation();
   const { feeTable } = useFeeTable();
   return (
@@ -18,17 +22,26 @@ export function BillingSummary({ entries }: { entries: readonly PricedEntry[] })
         return (
           <ListRow
             key={entry.code}
-            title={formatQuantity(code ? getItemName(code) : entry.code, entry.quantity)}
-            trailing={<Typography variant="label">{formatTotal([entry])}</Typography>}
+            title={formatQuantity(
+              code ? getItemName(code) : entry.code,
+              entry.quantity,
+            )}
+            trailing={
+              <Typography variant="label">{formatTotal([entry])}</Typography>
+            }
           />
         );
       })}
-      {entries.length === 0 && <ListRow title={t('billing.noItems')} titleColor="textMuted" />}
+      {entries.length === 0 && (
+        <ListRow title={t('billing.noItems')} titleColor="textMuted" />
+      )}
       {entries.length > 1 && (
         <ListRow
           title={t('billing.total')}
           titleColor="textMuted"
-          trailing={<Typography variant="heading">{formatTotal(entries)}</Typography>}
+          trailing={
+            <Typography variant="heading">{formatTotal(entries)}</Typography>
+          }
         />
       )}
     </RowsCard>

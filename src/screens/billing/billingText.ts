@@ -8,7 +8,12 @@ import type { Flag } from '../../domain/billing/review';
 import { sumEntries, type PricedEntry } from '../../domain/billing/totals';
 import { getTokyoDate } from '../../domain/calendar';
 import { getLanguage, i18n } from '../../i18n';
-import { formatAmount, formatMonthDay, formatTime, joinParts } from '../../i18n/formatters';
+import {
+  formatAmount,
+  formatMonthDay,
+  formatTime,
+  joinParts,
+} from '../../i18n/formatters';
 
 const VARIANT_SUFFIX_PATTERN = /\s?[（(].*$/;
 
@@ -25,8 +30,13 @@ export function formatQuantity(name: string, quantity: number): string {
   return quantity > 1 ? i18n.t('billing.quantityOf', { name, quantity }) : name;
 }
 
-export function formatItemNames(items: readonly BillingItem[], getName = getItemName): string {
-  return joinParts(...items.map(item => formatQuantity(getName(item.code), item.quantity)));
+export function formatItemNames(
+  items: readonly BillingItem[],
+  getName = getItemName,
+): string {
+  return joinParts(
+    ...items.map(item => formatQuantity(getName(item.code), item.quantity)),
+  );
 }
 
 /** 基本療養費Ⅰ ほか1件 */
@@ -35,16 +45,23 @@ export function summarizeItems([first, ...others]: BillingItem[]): string {
     return i18n.t('billing.noItems');
   }
   const name = formatItemNames([first], getItemStem);
-  return others.length > 0 ? i18n.t('billing.andMore', { name, itemCount: others.length }) : name;
+  return others.length > 0
+    ? i18n.t('billing.andMore', { name, itemCount: others.length })
+    : name;
 }
 
 /** A record's entries have one unit; `emptyUnit` applies when it has none. */
-export function formatTotal(entries: readonly PricedEntry[], emptyUnit: PricedEntry['unit'] = 'yen'): string {
+export function formatTotal(
+  entries: readonly PricedEntry[],
+  emptyUnit: PricedEntry['unit'] = 'yen',
+): string {
   const unit = entries[0]?.unit ?? emptyUnit;
   return formatAmount(sumEntries(entries, unit), unit);
 }
 
-function getBilledParameters(billed: BilledItem): Record<'name' | 'date' | 'time', string> {
+function getBilledParameters(
+  billed: BilledItem,
+): Record<'name' | 'date' | 'time', string> {
   return {
     name: getItemName(billed.code),
     date: formatMonthDay(getTokyoDate(billed.startedAt)),
@@ -63,19 +80,33 @@ export function describeReason(reason: Reason): string {
       });
     case 'limitReached':
       return reason.limit === 1
-        ? i18n.t(`billing.reason.billed.${reason.period}`, getBilledParameters(reason.billed))
-        : i18n.t(`billing.reason.limitReached.${reason.period}`, { limit: reason.limit });
+        ? i18n.t(
+            `billing.reason.billed.${reason.period}`,
+            getBilledParameters(reason.billed),
+          )
+        : i18n.t(`billing.reason.limitReached.${reason.period}`, {
+            limit: reason.limit,
+          });
     case 'excludedByOtherVisit':
     case 'replacedByLaterVisit':
-      return i18n.t(`billing.reason.${reason.type}`, getBilledParameters(reason.billed));
+      return i18n.t(
+        `billing.reason.${reason.type}`,
+        getBilledParameters(reason.billed),
+      );
     case 'unmetCondition':
       return i18n.t(`billing.condition.${reason.condition}`);
     case 'excludedBySelection':
-      return i18n.t('billing.reason.excludedBySelection', { name: getItemName(reason.code) });
+      return i18n.t('billing.reason.excludedBySelection', {
+        name: getItemName(reason.code),
+      });
     case 'unmetRequirement':
-      return i18n.t('billing.reason.unmetRequirement', { name: getItemStem(reason.code) });
+      return i18n.t('billing.reason.unmetRequirement', {
+        name: getItemStem(reason.code),
+      });
     case 'wrongQuantity':
-      return i18n.t('billing.reason.wrongQuantity', { quantity: reason.allowedQuantity });
+      return i18n.t('billing.reason.wrongQuantity', {
+        quantity: reason.allowedQuantity,
+      });
   }
 }
 
@@ -84,9 +115,14 @@ export function describeFlag(flag: Flag): string {
     case 'invalidRecord':
       return describeReason(flag.reason);
     case 'invalidItem':
-      return i18n.t('billing.flag.invalidItem', { name: getItemName(flag.code), reason: describeReason(flag.reason) });
+      return i18n.t('billing.flag.invalidItem', {
+        name: getItemName(flag.code),
+        reason: describeReason(flag.reason),
+      });
     case 'missingItem':
-      return i18n.t('billing.flag.missingItem', { name: getItemName(flag.code) });
+      return i18n.t('billing.flag.missingItem', {
+        name: getItemName(flag.code),
+      });
     case 'outsideInstruction':
     case 'careLevelMissing':
       return i18n.t(`billing.flag.${flag.type}`);
@@ -94,16 +130,26 @@ export function describeFlag(flag: Flag): string {
 }
 
 /** Says why an available item applies, or what the nurse must judge before choosing it. */
-export function describeAvailableItem({ history, isHistoryKnown }: BillingContext, code: BillingCode): string {
+export function describeAvailableItem(
+  { history, isHistoryKnown }: BillingContext,
+  code: BillingCode,
+): string {
   if (isHistoryKnown && code.family === FAMILIES.dailyFee) {
-    return i18n.t('billing.entry.dayInWeek', { dayNumber: history.dayNumberInWeek });
+    return i18n.t('billing.entry.dayInWeek', {
+      dayNumber: history.dayNumberInWeek,
+    });
   }
   if (isHistoryKnown && code.conditions.includes('laterBilledDay')) {
-    return i18n.t('billing.entry.dayInMonth', { dayNumber: history.dayNumberInMonth });
+    return i18n.t('billing.entry.dayInMonth', {
+      dayNumber: history.dayNumberInMonth,
+    });
   }
-  const monthlyLimit = code.frequencyLimits.find(limit => limit.period === 'month');
+  const monthlyLimit = code.frequencyLimits.find(
+    limit => limit.period === 'month',
+  );
   return joinParts(
-    monthlyLimit && i18n.t('billing.entry.monthlyLimit', { limit: monthlyLimit.count }),
+    monthlyLimit &&
+      i18n.t('billing.entry.monthlyLimit', { limit: monthlyLimit.count }),
     code.note?.[getLanguage()],
   );
 }

@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import type { Patient, Visit, VisitRecord } from '../../api/schema.generated';
-import { createBillingContext, type BillingContext } from '../../domain/billing/context';
+import {
+  createBillingContext,
+  type BillingContext,
+} from '../../domain/billing/context';
 import { createBillingFacts } from '../../domain/billing/facts';
 import type { FeeTable } from '../../domain/billing/feeTable';
 import { getMonth, getTokyoDate } from '../../domain/calendar';
@@ -28,8 +31,13 @@ export function useRecordBilling(
   { visit, patient, record, startedAt, endedAt }: EditedRecord,
 ): RecordBilling {
   const profile = useProfile();
-  const author = useStaffList().data?.find(staff => staff.id === record?.authorId) ?? profile;
-  const { data: history, error } = useBillingHistory(patient.id, getMonth(getTokyoDate(startedAt)));
+  const authorId = record?.authorId ?? profile.id;
+  const author =
+    useStaffList().data?.find(staff => staff.id === authorId) ?? profile;
+  const { data: history, error } = useBillingHistory(
+    patient.id,
+    getMonth(getTokyoDate(startedAt)),
+  );
 
   const context = useMemo(
     () =>
@@ -39,17 +47,32 @@ export function useRecordBilling(
         history,
         record: {
           // An unsent or stored record of this author on this visit is the one being edited.
-          id: history?.items.find(item => item.visitId === visit.id && item.authorId === author.id)?.id,
+          id: history?.items.find(
+            item => item.visitId === visit.id && item.authorId === authorId,
+          )?.id,
           visitId: visit.id,
           visitType: visit.visitType,
           visitStatus: visit.status,
           plannedMinutes: visit.durationMin,
           startedAt,
           endedAt,
-          billingFacts: record?.billingFacts ?? createBillingFacts(patient, author, profile.agency),
+          billingFacts:
+            record?.billingFacts ??
+            createBillingFacts(patient, author, profile.agency),
         },
       }),
-    [feeTable, patient, history, visit, record, startedAt, endedAt, author, profile.agency],
+    [
+      feeTable,
+      patient,
+      history,
+      visit,
+      record,
+      startedAt,
+      endedAt,
+      authorId,
+      author,
+      profile.agency,
+    ],
   );
   return { context, isHistoryLoading: !history && !error };
 }
