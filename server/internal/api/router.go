@@ -48,7 +48,6 @@ type Dependencies struct {
 // handler implements the generated ServerInterface, in one file per resource.
 type handler struct {
 	Dependencies
-	pendingOperations
 }
 
 // NewRouter returns the application that serves document.

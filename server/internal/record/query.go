@@ -10,6 +10,7 @@ import (
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
+	"yubisaki/server/internal/photo"
 )
 
 // isEffective selects the records that charts and exports show.
@@ -54,6 +55,10 @@ func findRecords(scope *operation.Scope, query *gorm.DB) ([]contract.VisitRecord
 	return attachPhotos(scope, rows)
 }
 
-func attachPhotos(_ *operation.Scope, rows []recordRow) ([]contract.VisitRecord, error) {
-	return collection.Map(rows, func(row recordRow) contract.VisitRecord { return row.toContract([]contract.Photo{}) }), nil
+func attachPhotos(scope *operation.Scope, rows []recordRow) ([]contract.VisitRecord, error) {
+	photos, err := photo.ListByRecord(scope, collection.Map(rows, func(row recordRow) uuid.UUID { return row.ID }))
+	if err != nil {
+		return nil, err
+	}
+	return collection.Map(rows, func(row recordRow) contract.VisitRecord { return row.toContract(photos[row.ID]) }), nil
 }
