@@ -9,6 +9,13 @@ import {
 } from '../calendar';
 import { isVisitOpen } from './visit';
 
+export interface VisitEdit {
+  original: Visit;
+  edited: Visit;
+  /** Later visits of the series that take the same changes. */
+  followingVisits?: Visit[];
+}
+
 /** Returns the later visits of `visit`'s series that are cancelled if it is, and open otherwise. */
 export function listFollowingVisits(visit: Visit, visits: Visit[]): Visit[] {
   return visits.filter(
@@ -50,4 +57,13 @@ export function applyVisitEdit(
     visitType: selectValue(visit => visit.visitType),
     status: selectValue(visit => visit.status),
   };
+}
+
+/** Returns every visit that `edit` changes, as changed, starting with `edit.edited`. */
+export function listEditedVisits(edit: VisitEdit): Visit[] {
+  const { original, edited, followingVisits = [] } = edit;
+  return [
+    edited,
+    ...followingVisits.map(visit => applyVisitEdit(original, edited, visit)),
+  ];
 }

@@ -1,4 +1,8 @@
-import type { Visit } from '../../api/schema.generated';
+import type {
+  Visit,
+  VisitBatchItem,
+  VisitUpdate,
+} from '../../api/schema.generated';
 import {
   addMinutes,
   createInstant,
@@ -57,4 +61,16 @@ export function getDefaultStart(date: string, nowMs: number): string {
       MINUTES_PER_DAY - SLOT_INTERVAL_MIN,
     ),
   );
+}
+
+/** Returns the fields that a user can change. */
+export function getEditableFields(
+  visit: Visit,
+): Required<Omit<VisitUpdate, 'version' | 'patientId'>> {
+  const { staffId, start, durationMin, visitType, status } = visit;
+  return { staffId, start, durationMin, visitType, status };
+}
+
+export function toBatchItem(visit: Visit): VisitBatchItem {
+  return { id: visit.id, version: visit.version, ...getEditableFields(visit) };
 }

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/Skeleton';
+import type { MainScreenProps } from '../../navigation/routes';
+import { ExistingVisit } from './form/ExistingVisit';
+import { NewVisitForm } from './form/NewVisitForm';
 
-export function VisitFormScreen(): ReactElement {
-  return <Skeleton />;
+export function VisitFormScreen({
+  route: { params },
+}: MainScreenProps<'VisitForm'>): ReactElement {
+  return params.visitId ? (
+    <ExistingVisit key={params.visitId} visitId={params.visitId} />
+  ) : (
+    <NewVisitForm {...params} />
+  );
 }

@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CalendarSheet } from '../../components/CalendarSheet';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { getHolidayName } from '../../domain/holidays';
+import { getLanguage } from '../../i18n';
+import { formatLongDate, joinParts } from '../../i18n/formatters';
+import { GRID_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+
+interface Props {
+  date: string;
+  /** Shown above the date, before the name of its holiday. */
+  caption?: string;
+  onSelect(date: string): void;
+}
+
+/** A header's date, which opens the calendar. */
+export function DatePickerButton({
+  date,
+  caption,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const fullCaption = joinParts(caption, getHolidayName(date)?.[getLanguage()]);
+  return (
+    <>
+      <Touchable
+        aria-label={joinParts(t('common.calendar.title'), formatLongDate(date))}
+        onPress={() => setIsCalendarOpen(true)}
+        style={styles.button}
+      >
+        {fullCaption !== '' && (
+          <Typography
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          >
+            {fullCaption}
+          </Typography>
+        )}
+        <View style={styles.dateRow}>
+          <Typography
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            style={styles.date}
+          >
+            {formatLongDate(date)}
+          </Typography>
+          <Icon source={ChevronDown} color="text" size={sizes.iconSmall} />
+        </View>
+      </Touchable>
+      {isCalendarOpen && (
+        <CalendarSheet
+          selectedDate={date}
+          onSelect={onSelect}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  date: { flexShrink: 1 },
+});

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Visit } from '../../../api/schema.generated';
+import { QueryPlaceholder } from '../../../components/QueryState';
+import { Screen, ScreenBody } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { isVisitOpen } from '../../../domain/schedule/visit';
+import { useVisit, useVisitRefusal } from '../../../queries/visits';
+import { useVisitEdit } from '../useVisitEdit';
+import { VisitStatusBadge } from '../VisitStatusBadge';
+import { formatVisitDateTimes } from '../visitText';
+import { ClosedVisitView } from './ClosedVisitView';
+import { EditVisitForm } from './EditVisitForm';
+import { QueuedConflictView, RefusalNotice } from './RefusedWrite';
+import { StatusChangeSheet } from './StatusChangeSheet';
+
+/** Chooses the view that fits the visit's state. */
+export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const visitQuery = useVisit(visitId);
+  const visit = visitQuery.data;
+  const refusal = useVisitRefusal(visitId);
+  // A conflict that this screen's own save causes goes to `conflictSheet`, which keeps the form's input.
+  const [wasRefusedOnOpen] = useState(refusal !== undefined);
+  const { saveEdit, conflictSheet } = useVisitEdit();
+  const [statusSheetVisit, setStatusSheetVisit] = useState<Visit>();
+
+  function renderView(): ReactElement {
+    if (wasRefusedOnOpen && refusal?.storedVisit) {
+      return (
+        <QueuedConflictView
+          visit={refusal.visit}
+          storedVisit={refusal.storedVisit}
+          saveEdit={saveEdit}
+        />
+      );
+    }
+    const header = (
+      <ScreenHeader
+        title={visit?.patientName ?? t('schedule.form.viewTitle')}
+        subtitle={visit && formatVisitDateTimes(visit)}
+        trailing={visit && <VisitStatusBadge status={visit.status} />}
+        onBack={navigation.goBack}
+      />
+    );
+    if (!visit) {
+      return (
+        <Screen>
+          {header}
+          <ScreenBody>
+            <QueryPlaceholder query={visitQuery} />
+          </ScreenBody>
+        </Screen>
+      );
+    }
+    const notice = refusal && <RefusalNotice refusal={refusal} />;
+    const viewProps = { visit, header, notice };
+    const openStatusSheet = (): void => setStatusSheetVisit(visit);
+    return isVisitOpen(visit) ? (
+      <EditVisitForm
+        {...viewProps}
+        saveEdit={saveEdit}
+        onCancelVisit={openStatusSheet}
+      />
+    ) : (
+      <ClosedVisitView {...viewProps} onRestore={openStatusSheet} />
+    );
+  }
+
+  return (
+    <>
+      {renderView()}
+      {statusSheetVisit && (
+        <StatusChangeSheet
+          visit={statusSheetVisit}
+          saveEdit={saveEdit}
+          onClose={() => setStatusSheetVisit(undefined)}
+        />
+      )}
+      {conflictSheet}
+    </>
+  );
+}

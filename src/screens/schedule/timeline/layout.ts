@@ -1,0 +1,19 @@
+import type { VisitBlock } from '../../../domain/schedule/dayLayout';
+import { spacing } from '../../../theme';
+
+export const HOUR_LABEL_WIDTH = 52;
+/** Room for the first hour's label, which is centered on its rule. */
+export const TIMELINE_PADDING = spacing.lg;
+
+/** One staff member's visits on one date. */
+export interface TimelineColumn {
+  date: string;
+  staffId: string;
+  blocks: VisitBlock[];
+}
+
+/** In points. */
+export interface TimelineScale {
+  minuteHeight: number;
+  columnWidth: number;
+}
