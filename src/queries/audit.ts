@@ -1,9 +1,7 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { getData } from '../api/responses';
 import type { AuditEvent } from '../api/schema.generated';
+import { addPaging, type PagedResource } from './resource';
 import { useApi } from './session';
 
 /** `staff` and `patient` are ids; `from` and `to` are inclusive dates. */
@@ -14,11 +12,9 @@ export interface AuditFilter {
   to?: string;
 }
 
-export function useAuditEvents(
-  filter: AuditFilter,
-): UseInfiniteQueryResult<AuditEvent[]> {
+export function useAuditEvents(filter: AuditFilter): PagedResource<AuditEvent> {
   const api = useApi();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['audit', filter],
     queryFn: ({ pageParam: cursor }) =>
       getData(
@@ -30,4 +26,7 @@ export function useAuditEvents(
     // No live event announces an audit event, so each visit to the log starts afresh.
     gcTime: 0,
   });
+  const { data, error, dataUpdatedAt, refetch } = query;
+  const resource = { data, error, dataUpdatedAt, refetch, isPartial: false };
+  return addPaging(resource, query);
 }

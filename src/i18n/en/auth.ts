@@ -60,7 +60,7 @@ export const auth: typeof source = {
     submit: 'Verify',
     resend: 'Send a new code',
     resent: 'A new code was sent',
-    help: 'No email? Check your spam folder and the address.',
+    help: 'No email? Check your spam folder and the address. After a long wait or several wrong tries, send a new code.',
   },
   unknownAccount: {
     title: 'Ask your office to add you',

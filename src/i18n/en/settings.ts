@@ -68,8 +68,6 @@ export const settings: typeof source = {
     toValue: 'To {{date}}',
     removeFilter: 'Remove filter: {{label}}',
     clearFilters: 'Clear filters',
-    loadMore: 'Show more',
-    loadMoreFailed: 'Could not load more. Try again',
     emptyTitle: 'No matching activity',
     emptyMessage: 'Try another staff member, patient or period.',
     patientName: '{{name}}',

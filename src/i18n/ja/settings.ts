@@ -67,8 +67,6 @@ export const settings = {
     toValue: '{{date}}まで',
     removeFilter: '{{label}}の絞り込みを解除',
     clearFilters: '絞り込みを解除',
-    loadMore: 'さらに表示',
-    loadMoreFailed: '続きを読み込めませんでした。もう一度試す',
     emptyTitle: '該当する履歴はありません',
     emptyMessage: '職員、利用者、期間の条件を変えてお試しください。',
     patientName: '{{name}}さん',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { SubmissionErrors } from 'final-form';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FORM_ERROR, type SubmissionErrors } from 'final-form';
 import { ApiError } from '../../api/errors';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -41,8 +41,11 @@ export function CredentialsForm({
       const { challengeId } = await requestCode(request);
       navigation.navigate('Verification', { request, challengeId });
     } catch (error) {
-      if (error instanceof ApiError && error.body.code === 'forbidden') {
-        return { [FORM_ERROR]: t('auth.signUp.agencyNotAllowed') };
+      if (
+        error instanceof ApiError &&
+        error.body.fieldErrors?.agencyName === 'not_allowed'
+      ) {
+        return { email: t('auth.signUp.agencyNotAllowed') };
       }
       throw error;
     }

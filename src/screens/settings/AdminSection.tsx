@@ -7,12 +7,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowsCard } from '../../components/Card';
 import { SectionTitle } from '../../components/SectionTitle';
+import { usePendingReviewCount } from '../../queries/billingReview';
 import { useStaffList } from '../../queries/staff';
 import { SettingsRow } from './SettingsRow';
 
 export function AdminSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const reviewCount = usePendingReviewCount();
   const staffCount = useStaffList().data?.filter(staff => staff.active).length;
   return (
     <>
@@ -21,6 +23,11 @@ export function AdminSection(): ReactElement {
         <SettingsRow
           icon={ReceiptJapaneseYen}
           title={t('settings.billingReview')}
+          value={
+            reviewCount
+              ? t('settings.recordCount', { value: reviewCount })
+              : undefined
+          }
           onPress={() => navigation.navigate('BillingReview', {})}
         />
         <SettingsRow

@@ -7,7 +7,8 @@ import { RowsCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { QueryPlaceholder, StaleDataBanner } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
+import { StaleDataBanner } from '../../components/QueryState';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -74,45 +75,43 @@ export function DevicesScreen({
   const getStaffName = useStaffName();
   const query = useDevices();
   const sessions = query.data;
+  const title = t('settings.devices.title');
+  if (!sessions) {
+    return <QueryScreen title={title} query={query} />;
+  }
+  const staffIds = new Set([
+    profile.id,
+    ...sessions.map(({ staffId }) => staffId),
+  ]);
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t('settings.devices.title')}
-        onBack={navigation.goBack}
-      />
-      {sessions ? (
-        <ScreenBody>
-          <StaleDataBanner query={query} />
-          <Typography color="textMuted">
-            {t('settings.devices.introduction')}
-          </Typography>
-          {[
-            ...new Set([profile.id, ...sessions.map(({ staffId }) => staffId)]),
-          ].map(staffId => (
-            <Fragment key={staffId}>
-              <SectionTitle
-                title={
-                  staffId === profile.id
-                    ? t('settings.devices.ownSection')
-                    : getStaffName(staffId)
-                }
-              />
-              <RowsCard>
-                {sessions
-                  .filter(session => session.staffId === staffId)
-                  .map(session => (
-                    <DeviceRow key={session.id} session={session} />
-                  ))}
-              </RowsCard>
-            </Fragment>
-          ))}
-        </ScreenBody>
-      ) : (
-        <ScreenBody>
-          <QueryPlaceholder query={query} />
-        </ScreenBody>
-      )}
+      <ScreenHeader title={title} onBack={navigation.goBack} />
+
+      <ScreenBody>
+        <StaleDataBanner query={query} />
+        <Typography color="textMuted">
+          {t('settings.devices.introduction')}
+        </Typography>
+        {[...staffIds].map(staffId => (
+          <Fragment key={staffId}>
+            <SectionTitle
+              title={
+                staffId === profile.id
+                  ? t('settings.devices.ownSection')
+                  : getStaffName(staffId)
+              }
+            />
+            <RowsCard>
+              {sessions
+                .filter(session => session.staffId === staffId)
+                .map(session => (
+                  <DeviceRow key={session.id} session={session} />
+                ))}
+            </RowsCard>
+          </Fragment>
+        ))}
+      </ScreenBody>
     </Screen>
   );
 }
