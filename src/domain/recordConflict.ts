@@ -48,6 +48,10 @@ function getComparableValue(
   }
 }
 
+export function listFilledFields(content: RecordContent): ConflictField[] {
+  return CONFLICT_FIELDS.filter(field => getComparableValue(content, field));
+}
+
 export function listDifferingFields({
   local,
   saved,

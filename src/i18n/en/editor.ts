@@ -77,6 +77,7 @@ export const editor: typeof source = {
       'This record is locked. Changing its billing or times needs a new confirmation.',
     autosaveFailed:
       'The draft cannot be saved on this phone. Keep this screen open and check the free space.',
+    restricted: '{{reason}} What you entered stays on this phone.',
     refused: 'Could not be sent. {{reason}}',
   },
   leave: {
@@ -111,18 +112,14 @@ export const editor: typeof source = {
     none: 'None',
     merge: 'Merge both and edit',
     submit: 'Submit my choices',
-    resume: 'Continue with my choices',
     merged: 'Both texts are in the record. Tidy them up, then submit.',
   },
   photos: {
-    title: 'Photos',
     name: 'Photo {{number}}',
     position: 'Photo {{number}} of {{total}}',
     capture: 'Camera',
     pick: 'Library',
-    pickLabel: 'Choose from library',
     state: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
-    failed: 'A photo could not be uploaded. Tap to retry',
     retry: 'Retry upload',
     importFailed: 'This photo could not be added. Please try again.',
     unavailable: 'The photo could not be loaded',

@@ -76,6 +76,7 @@ export const editor = {
     locked: '確定済みの記録です。算定や時間を変えると再確定が必要です。',
     autosaveFailed:
       '下書きを端末に保存できません。この画面を閉じずに、空き容量を確認してください。',
+    restricted: '{{reason}}入力した内容は、この端末に残ります。',
     refused: '送信できませんでした。{{reason}}',
   },
   leave: {
@@ -110,18 +111,14 @@ export const editor = {
     none: 'なし',
     merge: '両方を統合して編集する',
     submit: '選んだ内容で提出する',
-    resume: '選んだ内容で入力を続ける',
     merged: '両方の文章を入れました。整えてから提出してください。',
   },
   photos: {
-    title: '写真',
     name: '写真{{number}}',
     position: '写真 {{number}} / {{total}}',
     capture: '撮影',
     pick: '選ぶ',
-    pickLabel: 'ライブラリから選ぶ',
     state: { pending: '送信待ち', uploaded: '送信済み', failed: '送信失敗' },
-    failed: '送信できなかった写真があります。タップして再送',
     retry: '再送する',
     importFailed: 'この写真を取り込めませんでした。もう一度お試しください。',
     unavailable: '写真を読み込めませんでした',

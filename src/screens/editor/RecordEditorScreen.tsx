@@ -1,6 +1,57 @@
-import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/Skeleton';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryPlaceholder } from '../../components/QueryState';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { MainScreenProps } from '../../navigation/routes';
+import { useOpenedDraft } from '../../queries/drafts';
+import { usePatient } from '../../queries/patients';
+import { EditorSession } from './EditorSession';
 
-export function RecordEditorScreen(): ReactElement {
-  return <Skeleton />;
+type Props = MainScreenProps<'RecordEditor'>;
+
+function EditorLoader({ navigation, route }: Props): ReactElement {
+  const { t } = useTranslation();
+  const patient = usePatient(route.params.patientId);
+  const openedDraft = useOpenedDraft(route.params);
+
+  if (patient.data && openedDraft.data) {
+    return <EditorSession patient={patient.data} opened={openedDraft.data} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={patient.data?.name ?? t('editor.title')}
+        onBack={navigation.goBack}
+      />
+      <ScreenBody>
+        <QueryPlaceholder query={patient.data ? openedDraft : patient} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+/** Returns how many screens lie above an editor that is already open for the same visit, or 0. */
+function countScreensAboveEditor({ navigation, route }: Props): number {
+  const { routes } = navigation.getState();
+  const firstIndex = routes.findIndex(
+    ({ name, params }) =>
+      name === route.name &&
+      params !== undefined &&
+      'visitId' in params &&
+      params.visitId === route.params.visitId,
+  );
+  return routes.findIndex(({ key }) => key === route.key) - firstIndex;
+}
+
+/** Two editors of one visit would overwrite each other's draft, so a second returns to the first. */
+export function RecordEditorScreen(props: Props): ReactElement | null {
+  const { navigation } = props;
+  const [screenCount] = useState(() => countScreensAboveEditor(props));
+  useEffect(() => {
+    if (screenCount > 0) {
+      navigation.pop(screenCount);
+    }
+  }, [navigation, screenCount]);
+  return screenCount > 0 ? null : <EditorLoader {...props} />;
 }

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { VisitRecord } from '../../api/schema.generated';
+import { Banner } from '../../components/Banner';
+import {
+  isEffectiveRecord,
+  type EditRestriction,
+} from '../../domain/visitRecord';
+import { useStaffName } from '../../queries/staff';
+import type { Draft } from '../../sync/drafts/draft';
+import { HandoverBanner } from '../patients/HandoverBanner';
+import { describeRefusal } from './describeContent';
+
+interface Props {
+  draft: Draft;
+  isRestored: boolean;
+  restriction: EditRestriction | null;
+  visitRecords: VisitRecord[];
+}
+
+/** What the user should know before writing. */
+export function EditorNotices({
+  draft: { recordId, authorId, visit, refusal, submittedAt },
+  isRestored,
+  restriction,
+  visitRecords,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const getStaffName = useStaffName();
+  const isLocked = visitRecords.some(
+    ({ id, status }) => id === recordId && status === 'locked',
+  );
+  const otherRecord = visitRecords.find(
+    record => record.authorId !== authorId && isEffectiveRecord(record),
+  );
+  return (
+    <>
+      {refusal && (
+        <Banner
+          tone="danger"
+          message={t('editor.notice.refused', {
+            reason: describeRefusal(refusal),
+          })}
+        />
+      )}
+      {restriction && (
+        <Banner
+          tone="danger"
+          message={t('editor.notice.restricted', {
+            reason: t(`editor.readOnly.${restriction}`),
+          })}
+        />
+      )}
+      {isLocked && !restriction && (
+        <Banner tone="info" message={t('editor.notice.locked')} />
+      )}
+      {isRestored && !refusal && (
+        <Banner tone="neutral" message={t('editor.notice.restored')} />
+      )}
+      {visit.status === 'cancelled' && (
+        <Banner tone="info" message={t('editor.notice.cancelledVisit')} />
+      )}
+      {otherRecord && submittedAt === null && (
+        <Banner
+          tone="info"
+          message={t('editor.notice.recordedByOther', {
+            name: getStaffName(otherRecord.authorId),
+          })}
+        />
+      )}
+      <HandoverBanner patientId={visit.patientId} excludedVisitId={visit.id} />
+    </>
+  );
+}
