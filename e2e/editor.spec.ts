@@ -1,0 +1,409 @@
+import type { Locator } from '@playwright/test';
+import { getData } from '../dev/client/apiClient';
+import { toIsoString } from '../src/domain/calendar';
+import {
+  applyBilling,
+  getBodyInput,
+  getButton,
+  getVitalValue,
+  openVisit,
+  recordVisit,
+  submitRecord,
+  tapSubmit,
+  typeBody,
+  typeVital,
+} from './support/editorActions';
+import {
+  createPreviousRecord,
+  createTemplate,
+  getInstant,
+  getStoredRecord,
+  listRecords,
+  startClockAt,
+} from './support/editorData';
+import { expect, test } from './support/editorFixtures';
+
+const MAX_ROUTINE_TAP_COUNT = 14;
+
+test('a routine visit is recorded from Home back to Home in at most 14 taps', async ({
+  station,
+  patient,
+  visit,
+  openDevice,
+}) => {
+  await createTemplate(station, {
+    name: '褥瘡ケア',
+    items: [{ label: '洗浄', text: '創部を洗浄。' }],
+  });
+  const template = await createTemplate(station);
+  await createPreviousRecord(station, patient, { templateIds: [template.id] });
+  const { page } = await openDevice(
+    station.nurse,
+    startClockAt(getInstant(13, 2)),
+  );
+  let tapCount = 0;
+  async function tapTarget(target: Locator) {
+    await target.click();
+    tapCount += 1;
+  }
+
+  await tapTarget(getButton(page, '記録をはじめる'));
+  await expect(page.getByText('前回 36.5')).toBeVisible();
+  await tapTarget(getVitalValue(page, 'tempC'));
+  for (const value of ['36.7', '76', '134', '78', '96']) {
+    await tapTarget(getButton(page.getByRole('dialog'), value));
+  }
+  await expect(
+    page.getByRole('checkbox', { name: '内服は指示どおり' }),
+  ).toBeInViewport();
+  await tapTarget(page.getByRole('checkbox', { name: '意識清明、会話良好' }));
+  await tapTarget(page.getByRole('radio', { name: '発赤' }));
+  await tapTarget(page.getByRole('checkbox', { name: '内服は指示どおり' }));
+  await page.clock.setSystemTime(getInstant(14, 0));
+  await tapTarget(getButton(page, '適用'));
+  await tapTarget(getButton(page, '提出する'));
+
+  await expect(page.getByText('本日の訪問')).toBeVisible();
+  expect(tapCount).toBeLessThanOrEqual(MAX_ROUTINE_TAP_COUNT);
+  await expect.poll(() => listRecords(station, visit)).toHaveLength(1);
+  const actual = await getStoredRecord(station, visit);
+  expect(actual).toMatchObject({
+    status: 'submitted',
+    vitals: {
+      tempC: 36.7,
+      pulse: 76,
+      bpSys: 134,
+      bpDia: 78,
+      spo2: 96,
+      weightKg: null,
+    },
+    body: '意識清明、会話良好。\n皮膚の状態：発赤。\n内服は指示どおり行えている。',
+    templateIds: [template.id],
+  });
+  expect([actual.startedAt, actual.endedAt!].map(toIsoString)).toEqual([
+    getInstant(13, 2),
+    getInstant(14, 0),
+  ]);
+  expect(actual.billingEntries.map(entry => entry.amount)).toContain(5550);
+});
+
+test.describe('templates', () => {
+  test.beforeEach(({ station }) => createTemplate(station));
+
+  test('acceptance check 4: tapping 2 of 3 items writes both texts in order', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+
+    await page.getByRole('checkbox', { name: '内服は指示どおり' }).click();
+    await page.getByRole('checkbox', { name: '意識清明、会話良好' }).click();
+
+    await expect(getBodyInput(page)).toHaveValue(
+      '内服は指示どおり行えている。\n意識清明、会話良好。',
+    );
+  });
+
+  test('another choice replaces the text, and the same choice removes it', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await page.getByRole('radio', { name: '発赤' }).click();
+
+    await page.getByRole('radio', { name: '創傷' }).click();
+    await expect(getBodyInput(page)).toHaveValue('皮膚の状態：創傷。');
+    await page.getByRole('radio', { name: '創傷' }).click();
+
+    await expect(getBodyInput(page)).toHaveValue('');
+  });
+
+  test('deselecting an item keeps text that was edited', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    const item = page.getByRole('checkbox', { name: '意識清明、会話良好' });
+    await item.click();
+    await typeBody(page, '意識清明、会話は少なめ。');
+
+    await item.click();
+
+    await expect(item).not.toBeChecked();
+    await expect(getBodyInput(page)).toHaveValue('意識清明、会話は少なめ。');
+  });
+});
+
+test.describe('vitals', () => {
+  test('acceptance check 5: SpO2 120 blocks Submit with an error at the field', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeVital(page, 'spo2', '120');
+    await typeBody(page, '状態に変化なし。');
+    await applyBilling(page);
+
+    await tapSubmit(page);
+
+    const error = page.getByTestId('vital-spo2').getByRole('alert');
+    await expect(error).toHaveText('50〜100の範囲で入力してください');
+    await expect(error).toBeInViewport();
+    expect(await listRecords(station, visit)).toEqual([]);
+  });
+
+  test('a held stepper repeats up to the maximum', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+
+    await getButton(page, '体温を上げる').hover();
+    await page.mouse.down();
+
+    await expect(getVitalValue(page, 'tempC')).toHaveText('42.0');
+  });
+
+  test('a full-width number is stored, and cleared or untouched vitals are null', async ({
+    station,
+    patient,
+    visit,
+    openDevice,
+  }) => {
+    await createPreviousRecord(station, patient);
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeVital(page, 'tempC', '３６．５');
+    await getButton(page, '脈拍を上げる').click();
+    await typeVital(page, 'pulse', '');
+
+    await getButton(page, '下書き保存').click();
+
+    await expect
+      .poll(() => getStoredRecord(station, visit))
+      .toMatchObject({
+        status: 'draft',
+        vitals: { tempC: 36.5, pulse: null, bpSys: null, weightKg: null },
+      });
+  });
+
+  test('the picker pages to larger values and skips a vital that was not measured', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await getVitalValue(page, 'tempC').click();
+
+    await getButton(page, '大きい値').click();
+    await getButton(page, '38.6').click();
+    await getButton(page, '測定なし').click();
+
+    await expect(page.getByRole('tab', { name: '体温・38.6' })).toBeVisible();
+    await expect(
+      page.getByRole('tab', { selected: true }),
+    ).toHaveAccessibleName('血圧（上）・測定なし');
+  });
+});
+
+test.describe('text', () => {
+  test('the body is stored unchanged', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    const body = 'Ⅱ度 ① 37.0℃ 𠮷';
+    const { page } = await openDevice(station.nurse);
+
+    await recordVisit(page, body);
+
+    await expect
+      .poll(() => getStoredRecord(station, visit))
+      .toMatchObject({ body });
+  });
+
+  test('a body of dictation placeholders and spaces counts as empty', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeBody(page, '\uFFFC　');
+
+    await tapSubmit(page);
+
+    await expect(
+      page.getByText('本文を入力するか、定型文を選んでください'),
+    ).toBeInViewport();
+  });
+
+  test('typing continues through autosaves and live updates', async ({
+    station,
+    patient,
+    openDevice,
+  }) => {
+    const expected = '訪問時は居間で過ごしている。食事は全量摂取。'.repeat(3);
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await getBodyInput(page).focus();
+
+    await Promise.all([
+      page.keyboard.type(expected, { delay: 30 }),
+      createTemplate(station).then(() =>
+        createPreviousRecord(station, patient),
+      ),
+    ]);
+
+    await expect(page.getByText('前回 36.5')).toBeVisible();
+    await expect(getBodyInput(page)).toBeFocused();
+    await expect(getBodyInput(page)).toHaveValue(expected);
+  });
+
+  test("the last record's text can be added to the body", async ({
+    station,
+    patient,
+    openDevice,
+  }) => {
+    await createPreviousRecord(station, patient, { body: '保湿剤を塗布。' });
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeBody(page, '発赤は軽快。');
+
+    await getButton(page, '前回の記録').click();
+    await getButton(page, '本文に追加する').click();
+
+    await expect(getBodyInput(page)).toHaveValue(
+      '発赤は軽快。\n保湿剤を塗布。',
+    );
+  });
+});
+
+test.describe('submission', () => {
+  test('a record without billing is blocked at the billing section', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeBody(page, '状態に変化なし。');
+
+    await tapSubmit(page);
+
+    await expect(
+      page.getByText('算定項目を1つ以上選んでください'),
+    ).toBeInViewport();
+  });
+
+  test('a visit that is cancelled while open needs no billing', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeBody(page, '不在のため訪問できず。');
+    await getData(
+      station.admin.api.PUT('/visits/{id}', {
+        params: { path: { id: visit.id } },
+        body: { ...visit, status: 'cancelled' },
+      }),
+    );
+    await expect(page.getByText('算定なしで提出できます')).toBeVisible();
+
+    await submitRecord(page);
+
+    await expect
+      .poll(() => getStoredRecord(station, visit))
+      .toMatchObject({ status: 'submitted', billingEntries: [] });
+  });
+
+  test('a double tap on Submit sends one write', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await typeBody(page, '状態に変化なし。');
+    await applyBilling(page);
+
+    await getButton(page, '提出する').evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+
+    await expect(page.getByText('保存済み')).toBeVisible();
+    expect(await listRecords(station, visit)).toMatchObject([{ version: 1 }]);
+  });
+
+  test('a visit written up on the next day keeps its planned times', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(getInstant(20, 0)),
+    );
+    await openVisit(page);
+    await typeBody(page, '状態に変化なし。');
+    await page.clock.setSystemTime(getInstant(9, 0, 1));
+    await applyBilling(page);
+
+    await submitRecord(page);
+
+    await expect.poll(() => listRecords(station, visit)).toHaveLength(1);
+    const { startedAt, endedAt } = await getStoredRecord(station, visit);
+    expect([startedAt, endedAt!].map(toIsoString)).toEqual([
+      getInstant(13, 0),
+      getInstant(14, 0),
+    ]);
+  });
+
+  test('a visit that crosses midnight ends on the next day', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(getInstant(23, 30)),
+    );
+    await openVisit(page);
+    await getButton(page, '現在時刻で開始').click();
+    await page.clock.setSystemTime(getInstant(0, 40, 1));
+    await page.clock.runFor(1000);
+
+    await getButton(page, '現在時刻で終了').click();
+
+    await expect(getButton(page, '終了時刻・翌0:40')).toBeVisible();
+    await expect(page.getByText('実施時間 70分')).toBeVisible();
+  });
+
+  test('a submitted record is edited without a way back to draft', async ({
+    station,
+    visit,
+    openDevice,
+  }) => {
+    await station.submitRecord(visit);
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page);
+    await expect(getButton(page, '下書き保存')).toBeHidden();
+    await page.getByRole('textbox', { name: '申し送り' }).fill('発赤を確認');
+
+    await submitRecord(page);
+
+    await expect
+      .poll(() => getStoredRecord(station, visit))
+      .toMatchObject({
+        body: '状態に変化なし。',
+        handoverNote: '発赤を確認',
+        version: 2,
+      });
+  });
+});

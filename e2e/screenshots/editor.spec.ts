@@ -1,0 +1,203 @@
+import {
+  applyBilling,
+  getButton,
+  getVitalValue,
+  openVisit,
+  submitRecord,
+  takePhoto,
+  tapSubmit,
+  tapVisit,
+  typeBody,
+  typeVital,
+} from '../support/editorActions';
+import {
+  createPreviousRecord,
+  createTemplate,
+  getInstant,
+  getStoredRecord,
+  lockRecord,
+  startClockAt,
+  updateRecord,
+} from '../support/editorData';
+import { expect } from '../support/fixtures';
+import { getToday, type Station } from '../support/station';
+import { addDays } from '../../src/domain/calendar';
+import { defineScreenshots } from './capture';
+
+const COMMON_TEXT = '意識清明、会話良好。\n皮膚の状態：発赤。\n';
+const BODY = `${COMMON_TEXT}仙骨部に2cm大の発赤あり。家族に説明。`;
+const LONG_NAME = '長曽我部 アレクサンドラ・エリザベス・マーガレット美智子';
+
+async function createTodayVisit(station: Station, name = '山田 花子') {
+  const patient = await station.createPatient({
+    name,
+    allergies:
+      name === LONG_NAME
+        ? 'ペニシリン、セフェム系、ヨード造影剤、そば'
+        : 'ペニシリン',
+    instructionStart: addDays(getToday(), -30),
+    instructionEnd: addDays(getToday(), 60),
+  });
+  return { patient, visit: await station.createVisit(patient) };
+}
+
+defineScreenshots(
+  'record editor',
+  async ({ station, openDevice, capture, t }) => {
+    const { patient } = await createTodayVisit(station);
+    const template = await createTemplate(station);
+    for (const name of ['褥瘡ケア', '服薬', '排泄']) {
+      await createTemplate(station, {
+        name,
+        items: [{ label: name, text: '' }],
+      });
+    }
+    await createPreviousRecord(station, patient, {
+      templateIds: [template.id],
+      body: '仙骨部に軽度の発赤あり。保湿剤を塗布した。\n食事は全量摂取。',
+      handoverNote: '仙骨部の発赤を写真で確認',
+    });
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(getInstant(13, 2)),
+    );
+    const picker = page.getByRole('dialog');
+    const jumpToSection = (name: 'vitals' | 'notes' | 'billing') =>
+      page
+        .getByRole('radio', { name: t(`editor.sections.${name}`), exact: true })
+        .click();
+
+    await openVisit(page, undefined, t);
+    await capture(page, 'editor-start');
+    await getVitalValue(page, 'tempC').click();
+    await getButton(picker, '36.7').click();
+    await getButton(picker, '76').click();
+    await capture(page, 'editor-vital-picker');
+    await getButton(picker, '134').click();
+    await getButton(picker, '78').click();
+    await getButton(picker, t('editor.vitals.keypad')).click();
+    await picker.getByRole('textbox').fill('120');
+    await capture(page, 'editor-vital-keypad');
+    await getButton(picker, t('common.done')).click();
+    await page.clock.setSystemTime(getInstant(14, 0));
+    await page.clock.runFor(1000);
+    await getButton(page, t('editor.times.endNow')).click();
+    await tapSubmit(page, t);
+    await capture(page, 'editor-errors');
+    await getButton(
+      page,
+      t('editor.vitals.decrease', { name: t('common.vital.spo2') }),
+    ).click();
+    await jumpToSection('vitals');
+    await capture(page, 'editor-vitals');
+
+    await page.getByRole('checkbox', { name: '意識清明、会話良好' }).click();
+    await page.getByRole('radio', { name: '発赤' }).click();
+    await typeBody(page, BODY, t);
+    await jumpToSection('notes');
+    await capture(page, 'editor-notes');
+    await getButton(page, t('editor.body.lastRecord')).click();
+    await capture(page, 'editor-last-record');
+    await getButton(page, t('common.close')).click();
+    await takePhoto(page, t);
+    await applyBilling(page, t);
+    await jumpToSection('billing');
+    await capture(page, 'editor-photos-and-billing');
+    await getButton(page, t('common.back')).click();
+    await capture(page, 'editor-leave');
+  },
+);
+
+defineScreenshots(
+  'record editor states',
+  async ({ station, openDevice, capture, t }) => {
+    await createTodayVisit(station, LONG_NAME);
+    const { page, setOnline } = await openDevice(
+      station.nurse,
+      startClockAt(getInstant(18, 0)),
+    );
+
+    await openVisit(page, LONG_NAME, t);
+    await expect(getButton(page, t('billing.section.apply'))).toBeEnabled();
+    await setOnline(false);
+    await capture(page, 'editor-first-visit-long-name');
+    await page.evaluate(() => {
+      window.standIns.failsStorageWrites = true;
+    });
+    await typeBody(page, BODY, t);
+    await capture(page, 'editor-storage-failure');
+  },
+);
+
+defineScreenshots('photos', async ({ station, openDevice, capture, t }) => {
+  await createTodayVisit(station);
+  const { page } = await openDevice(station.nurse);
+  const getFirstPhoto = () =>
+    page.getByRole('button', { name: t('editor.photos.name', { number: 1 }) });
+  await openVisit(page, undefined, t);
+
+  await getButton(page, t('editor.photos.capture')).click();
+  await capture(page, 'photo-camera');
+  await getButton(page, t('editor.camera.shutter')).click();
+  await takePhoto(page, t);
+  await getFirstPhoto().click();
+  await getButton(page, t('editor.photos.addCaption')).click();
+  await page
+    .getByRole('textbox', { name: t('editor.photos.caption') })
+    .fill('仙骨部の発赤 2×3cm');
+  await capture(page, 'photo-caption');
+  await getButton(page, t('common.done')).click();
+  await capture(page, 'photo-viewer');
+  await getButton(page, t('common.close')).click();
+
+  await page.route(
+    '**/records/*/photos',
+    route =>
+      route.fulfill({
+        status: 413,
+        json: { code: 'payload_too_large', message: '' },
+      }),
+    { times: 1 },
+  );
+  await typeBody(page, BODY, t);
+  await applyBilling(page, t);
+  await submitRecord(page, t);
+  await openVisit(page, undefined, t);
+  await expect(getButton(page, t('editor.photos.retry'))).toBeVisible();
+  await page
+    .getByRole('radio', { name: t('editor.sections.photos'), exact: true })
+    .click();
+  await capture(page, 'photo-failed');
+  await page.evaluate(() => {
+    window.standIns.isCameraPermitted = false;
+  });
+  await getButton(page, t('editor.photos.capture')).click();
+  await capture(page, 'photo-camera-denied');
+});
+
+defineScreenshots('conflict', async ({ station, openDevice, capture, t }) => {
+  const { visit } = await createTodayVisit(station);
+  const record = await station.submitRecord(visit, {
+    endedAt: getInstant(14, 0),
+  });
+  const { page } = await openDevice(station.nurse);
+  await openVisit(page, undefined, t);
+  await typeBody(page, BODY, t);
+  await typeVital(page, 'tempC', '36.7', t);
+  await updateRecord(station.admin, record, {
+    body: `${COMMON_TEXT}主治医へ電話で報告済み。`,
+    vitals: { tempC: 36.9 },
+    endedAt: getInstant(14, 10),
+  });
+
+  await tapSubmit(page, t);
+  await expect(page.getByText(t('editor.conflict.title'))).toBeVisible();
+  await capture(page, 'conflict');
+  await lockRecord(station, await getStoredRecord(station, visit));
+  await expect(page.getByText(t('editor.readOnly.locked'))).toBeVisible();
+  await capture(page, 'editor-locked-with-unsent-text');
+  await getButton(page, t('editor.readOnly.discard')).click();
+  await getButton(page, t('editor.readOnly.discardConfirm')).click();
+  await tapVisit(page);
+  await capture(page, 'editor-locked');
+});

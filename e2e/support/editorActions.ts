@@ -1,0 +1,92 @@
+/** Page actions of the record editor. Each takes `t` for a device that is not in Japanese. */
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { VitalName } from '../../src/domain/vitals';
+import { i18n } from '../../src/i18n';
+
+const japanese = i18n.getFixedT('ja');
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getBodyInput(page: Page, t = japanese): Locator {
+  return page.getByRole('textbox', { name: t('editor.body.label') });
+}
+
+/** The number between a vital's steppers, which opens the picker. */
+export function getVitalValue(page: Page, name: VitalName): Locator {
+  return page.getByTestId(`vital-${name}`).getByRole('button').nth(1);
+}
+
+/** Taps the patient's visit on Home. */
+export async function tapVisit(page: Page, patientName = '山田 花子') {
+  await page.getByRole('button', { name: patientName }).first().click();
+}
+
+/** Opens the editor from the patient's visit on Home. */
+export async function openVisit(
+  page: Page,
+  patientName?: string,
+  t = japanese,
+) {
+  await tapVisit(page, patientName);
+  await expect(getBodyInput(page, t)).toBeVisible();
+}
+
+export async function typeBody(page: Page, text: string, t = japanese) {
+  await getBodyInput(page, t).fill(text);
+}
+
+/** Enters `text` on the vital picker's keypad, and closes the picker. */
+export async function typeVital(
+  page: Page,
+  name: VitalName,
+  text: string,
+  t = japanese,
+) {
+  const picker = page.getByRole('dialog');
+  await getVitalValue(page, name).click();
+  await getButton(picker, t('editor.vitals.keypad')).click();
+  await picker.getByRole('textbox').fill(text);
+  await getButton(picker, t('common.done')).click();
+  if (name !== 'spo2' && name !== 'weightKg') {
+    await getButton(picker, t('common.close')).click();
+  }
+}
+
+export async function takePhoto(page: Page, t = japanese) {
+  await getButton(page, t('editor.photos.capture')).click();
+  await getButton(page, t('editor.camera.shutter')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getButton(page, t('editor.photos.capture'))).toBeVisible();
+}
+
+export async function applyBilling(page: Page, t = japanese) {
+  await getButton(page, t('billing.section.apply')).click();
+}
+
+/** Taps Submit, on a new or a submitted record, without waiting for the outcome. */
+export async function tapSubmit(page: Page, t = japanese) {
+  await getButton(page, t('editor.submit'))
+    .or(getButton(page, t('editor.submitChanges')))
+    .click();
+}
+
+/** Taps Submit and waits for the editor to close. */
+export async function submitRecord(page: Page, t = japanese) {
+  await tapSubmit(page, t);
+  await expect(getBodyInput(page, t)).toBeHidden();
+}
+
+/** Records the patient's visit from Home back to Home, with the suggested billing. */
+export async function recordVisit(
+  page: Page,
+  body: string,
+  patientName?: string,
+  t = japanese,
+) {
+  await openVisit(page, patientName, t);
+  await typeBody(page, body, t);
+  await applyBilling(page, t);
+  await submitRecord(page, t);
+}
