@@ -27,7 +27,7 @@ interface Props {
   required?: boolean;
   placeholder: string;
   /** Runs on a date that exists. */
-  validateDate(date: string): string | undefined;
+  validateDate?(date: string): string | undefined;
 }
 
 /** A date typed in either calendar, and echoed in both below the field. */
@@ -48,7 +48,7 @@ export function DateField({
       autoCorrect={false}
       validate={text => {
         const { date, error } = parseDateInput(text);
-        return error ? describeDateError(error) : validateDate(date);
+        return error ? describeDateError(error) : validateDate?.(date);
       }}
     />
   );

@@ -1,3 +1,4 @@
+import type { ValidationErrors } from 'final-form';
 import { parseDateInput, toDateInput } from '../../../domain/dateInput';
 import {
   pickPatientFields,
@@ -5,6 +6,7 @@ import {
 } from '../../../domain/patientEdit';
 import { parsePhoneNumber } from '../../../domain/phone';
 import { isBlank } from '../../../domain/text';
+import { i18n } from '../../../i18n';
 
 type DateFieldName = 'birthDate' | 'instructionStart' | 'instructionEnd';
 
@@ -78,4 +80,14 @@ export function toPatientFields(values: PatientFormValues): PatientFields {
     instructionStart: parseDateInput(values.instructionStart).date ?? null,
     instructionEnd: parseDateInput(values.instructionEnd).date ?? null,
   };
+}
+
+export function validateInstructionPeriod(
+  values: PatientFormValues,
+): ValidationErrors {
+  const { date: start } = parseDateInput(values.instructionStart);
+  const { date: end } = parseDateInput(values.instructionEnd);
+  return start && end && end < start
+    ? { instructionEnd: i18n.t('patients.form.instructionEndBeforeStart') }
+    : undefined;
 }

@@ -52,7 +52,7 @@ interface Props {
   onSelect(patient: Patient): void;
 }
 
-export const PatientRow = memo(function PatientRow({
+export const PatientRow = memo(function PatientRowContent({
   patient,
   onSelect,
 }: Props): ReactElement {

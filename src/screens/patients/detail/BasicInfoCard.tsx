@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Patient } from '../../../api/schema.generated';
+import { RowsCard } from '../../../components/Card';
+import type { PatientFieldName } from '../../../domain/patientEdit';
+import { findPhoneNumbers } from '../../../domain/phone';
+import { useToday } from '../../../hooks/useNow';
+import { useStaffName } from '../../../queries/staff';
+import { formatPatientField, formatPeriod } from '../patientText';
+import { DetailRow } from './DetailRow';
+
+export function BasicInfoCard({ patient }: { patient: Patient }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const getStaffName = useStaffName();
+  const currentSpecialPeriods = patient.specialInstructions
+    .filter(({ end }) => end >= today)
+    .map(({ start, end }) => formatPeriod(start, end));
+
+  function getRowProps(name: PatientFieldName): {
+    label: string;
+    text: string;
+  } {
+    return {
+      label: t(`patients.field.${name}`),
+      text: formatPatientField(patient, name, getStaffName),
+    };
+  }
+
+  return (
+    <RowsCard>
+      <DetailRow
+        label={t('patients.instruction.period')}
+        text={formatPeriod(patient.instructionStart, patient.instructionEnd)}
+      />
+      {currentSpecialPeriods.length > 0 && (
+        <DetailRow
+          label={t('patients.field.specialInstructions')}
+          text={currentSpecialPeriods.join('\n')}
+        />
+      )}
+      <DetailRow {...getRowProps('address')} />
+      <DetailRow {...getRowProps('phone')} phoneNumbers={[patient.phone]} />
+      <DetailRow
+        {...getRowProps('emergencyContact')}
+        phoneNumbers={findPhoneNumbers(patient.emergencyContact)}
+      />
+      <DetailRow
+        label={t('patients.field.doctorName')}
+        text={`${patient.doctorName}\n${patient.doctorPhone}`.trim()}
+        phoneNumbers={[patient.doctorPhone]}
+      />
+      <DetailRow {...getRowProps('birthDate')} />
+      <DetailRow {...getRowProps('assignedStaffIds')} />
+      {patient.billingFlags.length > 0 && (
+        <DetailRow {...getRowProps('billingFlags')} />
+      )}
+      {patient.notes !== '' && <DetailRow {...getRowProps('notes')} />}
+    </RowsCard>
+  );
+}
