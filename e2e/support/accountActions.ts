@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import {
+  readMailedCode,
+  TEST_PASSWORD,
+  type Backend,
+} from '../../dev/client/accounts';
+import { getData } from '../../dev/client/apiClient';
+import { MINUTE_MS } from '../../src/domain/calendar';
+import type { UnlockResult } from '../../src/services/types';
+import type { Station } from './station';
+
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const getField = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const getTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name });
+
+/** Opens the Settings tab and presses the row whose text starts with `title`. */
+export async function openSetting(page: Page, title: string, tab = '設定') {
+  await getTab(page, tab).click();
+  await getButton(page, new RegExp(`^${title}`)).click();
+}
+
+/** Submits the sign-in or registration form that is open. */
+export async function submitCredentials(
+  page: Page,
+  email: string,
+  password = TEST_PASSWORD,
+) {
+  await getField(page, 'メールアドレス').fill(email);
+  await page.getByRole('textbox', { name: 'パスワード' }).fill(password);
+  await getButton(page, '確認コードを受け取る').click();
+}
+
+export async function enterMailedCode(
+  page: Page,
+  backend: Backend,
+  email: string,
+) {
+  await getField(page, '確認コード').fill(await readMailedCode(backend, email));
+}
+
+/** Signs in from the Welcome screen. */
+export async function signInFromWelcome(
+  page: Page,
+  backend: Backend,
+  email: string,
+  password?: string,
+) {
+  await getButton(page, 'サインイン').click();
+  await submitCredentials(page, email, password);
+  await enterMailedCode(page, backend, email);
+}
+
+export function setUnlockResult(page: Page, result: UnlockResult) {
+  return page.evaluate(value => {
+    window.standIns.unlockResult = value;
+  }, result);
+}
+
+/** Sends the app to the background for `minuteCount` minutes of the phone's clock. */
+export async function leaveApp(page: Page, minuteCount: number) {
+  const departureTimeMs = await page.evaluate(() => {
+    window.standIns.setLifecycle('background');
+    return Date.now();
+  });
+  await page.clock.setSystemTime(departureTimeMs + minuteCount * MINUTE_MS);
+  await page.evaluate(() => window.standIns.setLifecycle('active'));
+}
+
+export function setNurseActive({ admin, nurse }: Station, active: boolean) {
+  const { id, displayName, role, profession } = nurse.profile;
+  return getData(
+    admin.api.PUT('/staff/{id}', {
+      params: { path: { id } },
+      body: { displayName, role, profession, active },
+    }),
+  );
+}
+
+/** Opens the device list with an answer that the screen cannot render. */
+export async function causeRenderError(
+  page: Page,
+  title = 'サインイン中の端末',
+  tab?: string,
+) {
+  await page.route('**/api/sessions', route =>
+    route.fulfill({ json: { items: [null] } }),
+  );
+  await openSetting(page, title, tab);
+}
