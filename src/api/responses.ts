@@ -24,19 +24,14 @@ export async function listAllPages<Item>(
   return items;
 }
 
-/** Returns the body of a request that was made with `parseAs: 'blob'`, as a data URI. */
-export async function getDataUri(request: Result<Blob>): Promise<string> {
+/** Returns the body of a request that was made with `parseAs: 'blob'`, in base64. */
+export async function getBase64(request: Result<Blob>): Promise<string> {
   const blob = await getData(request);
-  return new Promise((resolve, reject) => {
+  const dataUri = await new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(String(reader.result));
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(blob);
   });
-}
-
-/** Returns the body of a request that was made with `parseAs: 'blob'`, in base64. */
-export async function getBase64(request: Result<Blob>): Promise<string> {
-  const dataUri = await getDataUri(request);
   return dataUri.slice(dataUri.indexOf(',') + 1);
 }

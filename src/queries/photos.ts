@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { getDataUri } from '../api/responses';
+import { getBase64 } from '../api/responses';
 import type { DraftPhoto } from '../sync/drafts/draft';
 import { listResourceItems } from '../sync/outbox/item';
 import { retryFailedPhotos } from '../sync/outbox/recovery';
@@ -44,12 +44,12 @@ export function usePhotoUri(
     queryFn: () =>
       source === 'file'
         ? photoStore.getDisplayUri(id)
-        : getDataUri(
+        : getBase64(
             api.GET('/photos/{id}', {
               params: { path: { id }, query: { size } },
               parseAs: 'blob',
             }),
-          ),
+          ).then(base64 => `data:image/jpeg;base64,${base64}`),
     placeholderData: (previousUri, previousQuery) =>
       previousQuery?.queryKey[1] === id ? previousUri : undefined,
     staleTime: 'static',

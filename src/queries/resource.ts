@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useRef, useSyncExternalStore } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { Snapshot } from '../sync/cache/cache';
+import type { Change } from '../sync/cache/changes';
 import type { QueryDefinition } from '../sync/cache/queries';
-import type { Change } from '../sync/cache/refresher';
 import { useAccount } from './session';
 
 /** Fits `QueryPlaceholder` and `StaleDataBanner`. */

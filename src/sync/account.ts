@@ -1,11 +1,12 @@
 import { createApiClient, type ApiClient } from '../api/client';
-import { ApiError, StorageError, UnreachableError } from '../api/errors';
+import { ApiError, UnreachableError, type StorageError } from '../api/errors';
 import type { Event as LiveEvent, Profile } from '../api/schema.generated';
 import type { Services, Unsubscribe } from '../services/types';
 import { Cache, readStoredCache } from './cache/cache';
+import { isAffected } from './cache/changes';
 import { CachedQueries } from './cache/queries';
 import { listReceiptChanges, storeReceipt } from './cache/receipts';
-import { isAffected, Refresher } from './cache/refresher';
+import { Refresher } from './cache/refresher';
 import { findCachedPatient } from './cache/scope';
 import { Connectivity } from './connectivity';
 import { createPendingRecord } from './drafts/pendingRecord';
@@ -14,7 +15,7 @@ import { LiveEvents } from './liveEvents';
 import { Observable } from './observable';
 import { sendItem, type Receipt } from './outbox/requests';
 import { Sender } from './outbox/sender';
-import { listLocalPhotoIds, PhotoStore } from './photoStore';
+import { PhotoStore } from './photoStore';
 import {
   openEncryptedStorage,
   type EncryptedStorage,
@@ -135,7 +136,10 @@ export class Account {
   start(): void {
     const { network, lifecycle } = this.options.services;
     this.subscriptions = [
-      this.watchWork(),
+      this.photoStore.watchWork(this.workStore, error =>
+        this.storageError.setValue(error),
+      ),
+      this.workStore.work.subscribe(() => this.refresher.updateAllowlist()),
       this.connectivity.isReachable.subscribe(isReachable => {
         if (isReachable) {
           this.resume();
@@ -171,7 +175,7 @@ export class Account {
     // A response that is already on its way would overwrite the receipt with older data.
     await this.cache.queryClient.cancelQueries({
       predicate: ({ queryKey }) =>
-        changes.some(change => isAffected(queryKey, change)),
+        changes.some(change => isAffected(this, queryKey, change)),
     });
     storeReceipt(this, receipt);
     changes.forEach(change => this.refresher.reportChange(change));
@@ -195,25 +199,6 @@ export class Account {
         void this.connectivity.restartCheck();
         this.resume();
       }
-    });
-  }
-
-  /** Deletes the photo files that local work stops referring to, and caches the patients that it starts to. */
-  private watchWork(): Unsubscribe {
-    let previousIds = listLocalPhotoIds(this.workStore.work.getValue());
-    return this.workStore.work.subscribe(work => {
-      const photoIds = listLocalPhotoIds(work);
-      for (const id of previousIds.filter(other => !photoIds.includes(other))) {
-        this.photoStore
-          .deletePhoto(id)
-          .catch(cause =>
-            this.storageError.setValue(
-              new StorageError(`delete photo id=${id}`, cause),
-            ),
-          );
-      }
-      previousIds = photoIds;
-      this.refresher.updateAllowlist();
     });
   }
 
@@ -243,10 +228,6 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const workStore = await loadWorkStore(storage);
   const storedValues = await readStoredCache(storage);
   const account = new Account(options, workStore, storage, storedValues);
-  if (listLocalPhotoIds(workStore.work.getValue()).length === 0) {
-    // A kill between an import and the next autosave leaves a file that nothing refers to.
-    await account.photoStore.deleteAllPhotos();
-  }
   account.refresher.updateAllowlist();
   return account;
 }

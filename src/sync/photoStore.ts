@@ -1,12 +1,13 @@
 import { v4 as createUuid } from 'uuid';
+import type { StorageError } from '../api/errors';
 import { toIsoString } from '../domain/calendar';
-import type { Services } from '../services/types';
+import type { Services, Unsubscribe } from '../services/types';
 import type { DraftPhoto } from './drafts/draft';
 import { runStorageOperation } from './storage/encryptedStorage';
-import type { Work } from './workStore';
+import type { Work, WorkStore } from './workStore';
 
 /** Returns the ids of the photos whose only copy is on this phone. */
-export function listLocalPhotoIds({ items, drafts }: Work): string[] {
+function listLocalPhotoIds({ items, drafts }: Work): string[] {
   return [
     ...items.flatMap(item => (item.kind === 'uploadPhoto' ? [item.photo] : [])),
     ...drafts.flatMap(draft => draft.photos.filter(photo => photo.isNew)),
@@ -39,12 +40,27 @@ export class PhotoStore {
     return this.services.photoFiles.createUploadPart(this.getPath(photoId));
   }
 
-  deletePhoto(photoId: string): Promise<void> {
-    return this.services.photoFiles.deletePath(this.getPath(photoId));
-  }
-
-  deleteAllPhotos(): Promise<void> {
-    return this.services.photoFiles.deletePath(this.staffId);
+  /** Deletes each photo file as soon as local work stops referring to it. */
+  watchWork(
+    { work }: WorkStore,
+    onError: (error: StorageError) => void,
+  ): Unsubscribe {
+    const deletePath = (path: string): Promise<void> =>
+      runStorageOperation(`delete path=${path}`, () =>
+        this.services.photoFiles.deletePath(path),
+      ).catch(onError);
+    let previousIds = listLocalPhotoIds(work.getValue());
+    if (previousIds.length === 0) {
+      // A kill between an import and the next autosave leaves a file that nothing refers to.
+      void deletePath(this.staffId);
+    }
+    return work.subscribe(value => {
+      const photoIds = listLocalPhotoIds(value);
+      previousIds
+        .filter(id => !photoIds.includes(id))
+        .forEach(id => deletePath(this.getPath(id)));
+      previousIds = photoIds;
+    });
   }
 
   private getPath(photoId: string): string {

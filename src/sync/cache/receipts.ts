@@ -9,7 +9,8 @@ import { getMonth, getTokyoDate } from '../../domain/calendar';
 import { addBilledRecord } from '../outbox/billingOverlay';
 import { getVisitStatus, upsertById } from '../outbox/overlay';
 import type { Receipt } from '../outbox/requests';
-import type { ResourceKey, ResourceType } from './queries';
+import type { Change } from './changes';
+import type { ResourceKey } from './queries';
 import type { CacheContext } from './scope';
 
 /** A replayed request returns its original response, which can be older than the cache. */
@@ -130,9 +131,7 @@ export function storeReceipt(context: CacheContext, receipt: Receipt): void {
   }
 }
 
-export function listReceiptChanges(
-  receipt: Receipt,
-): { type: ResourceType; patientId: string }[] {
+export function listReceiptChanges(receipt: Receipt): Change[] {
   switch (receipt.type) {
     case 'visits':
       return receipt.visits.map(({ patientId }) => ({

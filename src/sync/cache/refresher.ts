@@ -1,41 +1,21 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { isTransientError } from '../../api/errors';
-import type { Event as LiveEvent } from '../../api/schema.generated';
 import type { Clock } from '../../services/types';
 import type { WorkStore } from '../workStore';
-import type { QueryDefinition, ResourceKey, ResourceType } from './queries';
+import { isAffected, type Change } from './changes';
+import type { QueryDefinition } from './queries';
 import {
   listPatientQueries,
   listReferenceQueries,
   type CacheContext,
 } from './scope';
 
-/** The first change refetches at once; those that follow within this time share one refetch. */
-const COALESCING_INTERVAL_MS = 150;
+/** The first change refetches at once. Later ones share a refetch, at an interval that doubles while they keep coming. */
+const MIN_COALESCING_INTERVAL_MS = 50;
+const MAX_COALESCING_INTERVAL_MS = 2000;
 const MAINTENANCE_INTERVAL_MS = 30_000;
 const MAX_AGE_MS = 30 * 60_000;
 const MAX_DOWNLOAD_COUNT = 3;
-
-/** Other resource types that show part of a changed one, such as a visit's status or patient name. */
-const DEPENDENT_TYPES: Record<ResourceType, ResourceType[]> = {
-  agency: ['staff'],
-  staff: [],
-  patient: ['visit'],
-  visit: ['patient', 'record'],
-  record: ['visit', 'patient'],
-  template: [],
-};
-
-export type Change = { type: ResourceType } & Omit<LiveEvent, 'type'>;
-
-export function isAffected(queryKey: QueryKey, change: Change): boolean {
-  const [type, , parameters] = queryKey as ResourceKey;
-  const patientId = change.type === 'patient' ? change.id : change.patientId;
-  return (
-    (type === change.type || DEPENDENT_TYPES[change.type].includes(type)) &&
-    (!patientId || !parameters?.patientId || parameters.patientId === patientId)
-  );
-}
 
 interface RefresherOptions extends CacheContext {
   clock: Clock;
@@ -80,7 +60,7 @@ export class Refresher {
     const { cache, queries } = this.options;
     cache.markAllStale();
     this.markOutdated([queries.ownDayVisits, queries.assignedPatients]);
-    this.markOutdated([queries.staff, queries.templates]);
+    this.markOutdated([queries.profile, queries.staff, queries.templates]);
     void this.refetchQueries(query => query.isActive()).then(() =>
       this.prefetchQueries(),
     );
@@ -155,20 +135,20 @@ export class Refresher {
       return;
     }
     this.isRefetching = true;
+    let intervalMs = MIN_COALESCING_INTERVAL_MS;
     while (this.pendingChanges.length > 0 && !this.isStopped) {
       const changes = this.pendingChanges;
       this.pendingChanges = [];
       const isChanged = ({ queryKey }: { queryKey: QueryKey }): boolean =>
-        changes.some(change => isAffected(queryKey, change));
+        changes.some(change => isAffected(this.options, queryKey, change));
       this.markOutdated(this.updateAllowlist().filter(isChanged));
       await Promise.all([
         this.refetchQueries(isChanged).then(() => {
           void this.prefetchQueries();
         }),
-        new Promise<void>(resolve =>
-          setTimeout(resolve, COALESCING_INTERVAL_MS),
-        ),
+        new Promise<void>(resolve => setTimeout(resolve, intervalMs)),
       ]);
+      intervalMs = Math.min(intervalMs * 2, MAX_COALESCING_INTERVAL_MS);
     }
     this.isRefetching = false;
   }

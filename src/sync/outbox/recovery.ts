@@ -1,4 +1,5 @@
 /** What the user can do with an item that needs attention, outside its editor. */
+import type { Draft } from '../drafts/draft';
 import type { Work } from '../workStore';
 import { getResourceId, isPhotoItem, type OutboxItem } from './item';
 import { removeWithDependents } from './ordering';
@@ -17,6 +18,14 @@ export function isDiscardable(
   );
 }
 
+function removePhoto(draft: Draft, photoId: string): Draft {
+  return {
+    ...draft,
+    photos: draft.photos.filter(({ id }) => id !== photoId),
+    basePhotos: draft.basePhotos.filter(({ id }) => id !== photoId),
+  };
+}
+
 /** Drops the write of `resourceId` that needs attention, with what depends on it. */
 export function discardWrite(work: Work, resourceId: string): Work {
   const item = work.items.find(
@@ -27,7 +36,11 @@ export function discardWrite(work: Work, resourceId: string): Work {
   }
   return {
     items: removeWithDependents(work.items, item),
-    drafts: work.drafts.filter(draft => draft.recordId !== resourceId),
+    drafts: work.drafts
+      .filter(draft => draft.recordId !== resourceId)
+      .map(draft =>
+        item.kind === 'uploadPhoto' ? removePhoto(draft, resourceId) : draft,
+      ),
   };
 }
 

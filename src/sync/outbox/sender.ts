@@ -30,6 +30,8 @@ export class Sender {
     ReturnType<typeof setTimeout>
   >();
   private readonly inFlightItems = new Map<string, OutboxItem>();
+  /** Items that were in flight at `retryNow`, possibly on a network that is gone. They skip one back-off. */
+  private readonly expeditedIds = new Set<string>();
   private isRunning = false;
 
   constructor(private readonly options: SenderOptions) {
@@ -50,6 +52,7 @@ export class Sender {
   retryNow(): void {
     this.retryTimers.forEach(timer => clearTimeout(timer));
     this.retryTimers.clear();
+    this.inFlightItems.forEach(({ id }) => this.expeditedIds.add(id));
     this.retryTimes.setValue({});
     this.sendDueItems();
   }
@@ -99,6 +102,7 @@ export class Sender {
       this.scheduleRetry(item);
     }
     this.inFlightItems.delete(getResourceId(item));
+    this.expeditedIds.delete(item.id);
     this.sendDueItems();
   }
 
@@ -122,7 +126,7 @@ export class Sender {
       return;
     }
     const failedItem = applyFailure(item, error, countsAsUploadFailure);
-    if (!failedItem.needsAttention) {
+    if (!failedItem.needsAttention && !this.expeditedIds.has(item.id)) {
       this.scheduleRetry(item);
     }
     await this.options.workStore.updateItems(items =>
