@@ -3,7 +3,7 @@ import { getTokyoDate, addDays } from '../domain/calendar';
 import { RECENT_RECORD_DAY_COUNT } from '../sync/cache/queries';
 import type { Draft } from '../sync/drafts/draft';
 import type { OpenedDraft, RecordWriter } from '../sync/drafts/recordWriter';
-import { useVisitRecords } from './records';
+import { useRecordLookup } from './records';
 import type { Resource } from './resource';
 import { useAccount } from './session';
 import { useVisit } from './visits';
@@ -36,7 +36,11 @@ export function useOpenedDraft({
 }: DraftRoute): Resource<OpenedDraft> {
   const { recordWriter, queries } = useAccount();
   const visit = useVisit(visitId);
-  const records = useVisitRecords(patientId, visitId);
+  const records = useRecordLookup(
+    patientId,
+    recordId ? 'id' : 'visitId',
+    recordId ?? visitId,
+  );
   const [data, setData] = useState<OpenedDraft>();
   const [openError, setOpenError] = useState<Error | null>(null);
   const isOpening = useRef(false);

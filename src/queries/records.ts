@@ -2,7 +2,6 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { getData } from '../api/responses';
 import type { VisitRecord } from '../api/schema.generated';
-import type { QueryDefinition } from '../sync/cache/queries';
 import { isCreation } from '../sync/outbox/ordering';
 import { getResourceId } from '../sync/outbox/item';
 import { overlayRecords } from '../sync/outbox/overlay';
@@ -50,22 +49,30 @@ function useRecentFallback(
   );
 }
 
-/** Runs `query`, unless the server does not have `resourceId` yet. */
-function useStoredRecords(
-  query: QueryDefinition<VisitRecord[]>,
+/** Returns one record, or the records of one visit. Nothing is requested while its creation is queued. */
+export function useRecordLookup(
   patientId: string,
-  resourceId: string,
+  field: 'id' | 'visitId',
+  id: string,
 ): Resource<VisitRecord[]> {
+  const { api } = useAccount();
   const isUnsaved = useOutboxItems().some(
-    item => isCreation(item) && getResourceId(item) === resourceId,
+    item => isCreation(item) && getResourceId(item) === id,
   );
-  const resource = useRecentFallback(
-    useCachedQuery(query, !isUnsaved),
-    patientId,
+  const params = { path: { id } };
+  const query = useCachedQuery<VisitRecord[]>(
+    {
+      queryKey: ['record', 'list', { patientId, [field]: id }],
+      queryFn: async () =>
+        field === 'id'
+          ? [await getData(api.GET('/records/{id}', { params }))]
+          : (await getData(api.GET('/visits/{id}/records', { params }))).items,
+    },
+    !isUnsaved,
   );
-  return isUnsaved && !resource.data
-    ? { ...resource, data: NO_RECORDS }
-    : resource;
+  const stored = useRecentFallback(query, patientId);
+  const data = stored.data ?? (isUnsaved ? NO_RECORDS : undefined);
+  return useMatchingRecords({ ...stored, data }, field, id);
 }
 
 /** Returns the last 90 days, newest first, with drafts and voided records. Cached for offline use. */
@@ -109,19 +116,7 @@ export function useRecord(
   patientId: string,
   recordId: string,
 ): Resource<VisitRecord> {
-  const { api } = useAccount();
-  const params = { path: { id: recordId } };
-  const stored = useStoredRecords(
-    {
-      queryKey: ['record', 'list', { patientId, recordId }],
-      queryFn: async () => [
-        await getData(api.GET('/records/{id}', { params })),
-      ],
-    },
-    patientId,
-    recordId,
-  );
-  const records = useMatchingRecords(stored, 'id', recordId);
+  const records = useRecordLookup(patientId, 'id', recordId);
   return { ...records, data: records.data?.[0], isPartial: false };
 }
 
@@ -130,16 +125,5 @@ export function useVisitRecords(
   patientId: string,
   visitId: string,
 ): Resource<VisitRecord[]> {
-  const { api } = useAccount();
-  const params = { path: { id: visitId } };
-  const stored = useStoredRecords(
-    {
-      queryKey: ['record', 'list', { patientId, visitId }],
-      queryFn: async () =>
-        (await getData(api.GET('/visits/{id}/records', { params }))).items,
-    },
-    patientId,
-    visitId,
-  );
-  return useMatchingRecords(stored, 'visitId', visitId);
+  return useRecordLookup(patientId, 'visitId', visitId);
 }

@@ -63,7 +63,7 @@ function updateRecords(
 ): void {
   const { cache, queries } = context;
   cache.updateData(queries.getRecentRecordsQuery(patientId), update);
-  for (const parameters of [{ recordId }, { visitId }]) {
+  for (const parameters of [{ id: recordId }, { visitId }]) {
     for (const query of listKeys(context, ['record', 'list', parameters])) {
       cache.updateData<VisitRecord[]>(query, update);
     }

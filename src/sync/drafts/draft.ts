@@ -1,25 +1,17 @@
 import { v4 as createUuid } from 'uuid';
 import type {
-  BillingEntryInput,
   BillingFacts,
   ErrorBody,
   Visit,
   VisitRecord,
-  Vitals,
 } from '../../api/schema.generated';
+import {
+  createEmptyContent,
+  getRecordContent,
+  type RecordContent,
+} from '../../domain/recordContent';
+import { getDefaultTimes } from '../../domain/visitTimes';
 import { UNSAVED_VERSION } from '../outbox/item';
-
-export interface RecordContent {
-  startedAt: string;
-  endedAt: string | null;
-  vitals: Vitals;
-  body: string;
-  handoverNote: string;
-  templateIds: string[];
-  billingEntries: BillingEntryInput[];
-  /** Set only by an admin who corrects them. */
-  billingFacts?: BillingFacts;
-}
 
 export interface DraftPhoto {
   id: string;
@@ -31,7 +23,7 @@ export interface DraftPhoto {
 
 /**
  * A record being edited on this phone; there is one per visit and author. An editor changes
- * `content`, `photos` and `templateSelections`, and passes the other fields through.
+ * `content` and `photos`, and passes the other fields through.
  */
 export interface Draft {
   recordId: string;
@@ -42,11 +34,11 @@ export interface Draft {
   baseVersion: number;
   /** Null while the record is unsubmitted. A submitted record cannot be saved as a draft again. */
   submittedAt: string | null;
-  content: RecordContent;
+  /** `billingFacts` is set only by an admin who corrects them. */
+  content: RecordContent & { billingFacts?: BillingFacts };
   /** Saving queues an upload, a caption change or a removal for each difference from `basePhotos`. */
   photos: DraftPhoto[];
   basePhotos: DraftPhoto[];
-  templateSelections?: Record<string, string>;
   /** Why the server refused this content: `fieldErrors`, or a conflict (see `getConflictingRecord`). */
   refusal?: ErrorBody;
   /** Epoch milliseconds of the last autosave. */
@@ -57,21 +49,6 @@ export function getDraftKey({ visit, authorId }: Draft): string {
   return `${visit.id}/${authorId}`;
 }
 
-export function getRecordContent(record: VisitRecord): RecordContent {
-  return {
-    startedAt: record.startedAt,
-    endedAt: record.endedAt,
-    vitals: record.vitals,
-    body: record.body,
-    handoverNote: record.handoverNote,
-    templateIds: record.templateIds,
-    billingEntries: record.billingEntries.map(({ code, quantity }) => ({
-      code,
-      quantity,
-    })),
-  };
-}
-
 function listDraftPhotos(record: VisitRecord): DraftPhoto[] {
   return record.photos.map(({ id, caption, takenAt }) => ({
     id,
@@ -80,22 +57,18 @@ function listDraftPhotos(record: VisitRecord): DraftPhoto[] {
   }));
 }
 
-export function createBlankDraft(visit: Visit, authorId: string): Draft {
+export function createBlankDraft(
+  visit: Visit,
+  authorId: string,
+  timeMs: number,
+): Draft {
   return {
     recordId: createUuid(),
     visit,
     authorId,
     baseVersion: UNSAVED_VERSION,
     submittedAt: null,
-    content: {
-      startedAt: visit.start,
-      endedAt: null,
-      vitals: {},
-      body: '',
-      handoverNote: '',
-      templateIds: [],
-      billingEntries: [],
-    },
+    content: createEmptyContent(getDefaultTimes(visit, timeMs)),
     photos: [],
     basePhotos: [],
   };

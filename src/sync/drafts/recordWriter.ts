@@ -70,7 +70,7 @@ export class RecordWriter {
     { visit, recordId }: DraftTarget,
     storedRecords: VisitRecord[],
   ): Promise<OpenedDraft> {
-    const { staffId, workStore } = this.options;
+    const { clock, staffId, workStore } = this.options;
     const { items, drafts } = workStore.work.getValue();
     const candidates = overlayRecords(storedRecords, items).filter(record =>
       recordId
@@ -93,7 +93,8 @@ export class RecordWriter {
       ? { ...localDraft, visit }
       : record && createRecordDraft(visit, record);
     if (!draft) {
-      return { draft: createBlankDraft(visit, staffId), origin: 'blank' };
+      const blankDraft = createBlankDraft(visit, staffId, clock.getTime());
+      return { draft: blankDraft, origin: 'blank' };
     }
     if (findRefusal(items, draft.recordId)) {
       return { draft: await this.restoreRefusedDraft(draft), origin: 'draft' };

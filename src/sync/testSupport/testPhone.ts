@@ -1,11 +1,12 @@
 import type { Visit } from '../../api/schema.generated';
+import type { RecordContent } from '../../domain/recordContent';
 import type {
   KeyValueStorage,
   LifecycleState,
   Services,
 } from '../../services/types';
 import type { Account } from '../account';
-import type { Draft, RecordContent } from '../drafts/draft';
+import type { Draft } from '../drafts/draft';
 import { Observable } from '../observable';
 import { Session } from '../session';
 
