@@ -1,6 +1,6 @@
-import type { BilledRecord } from '../../api/schema.generated';
+import type { BilledRecord, Visit } from '../../api/schema.generated';
 import { toEntries } from './feeTable';
-import { reviewMonth } from './review';
+import { listUnrecordedVisits, reviewMonth } from './review';
 import {
   applySuggestions,
   CARE_FACTS,
@@ -233,3 +233,27 @@ test('a missing care level is flagged', () => {
 
   expect(actual).toEqual([['careLevelMissing']]);
 });
+
+test.each([
+  ['planned', '11:00', 1],
+  ['inProgress', '11:00', 1],
+  ['planned', '10:59', 0],
+  ['recorded', '11:00', 0],
+  ['cancelled', '11:00', 0],
+] as const)(
+  'a %s visit of 10:00 to 11:00, seen at %s, counts as %i unrecorded',
+  (status, time, expected) => {
+    const visit = {
+      status,
+      start: '2027-01-04T10:00:00+09:00',
+      durationMin: 60,
+    } as Visit;
+
+    const actual = listUnrecordedVisits(
+      [visit],
+      Date.parse(`2027-01-04T${time}:00+09:00`),
+    );
+
+    expect(actual).toHaveLength(expected);
+  },
+);

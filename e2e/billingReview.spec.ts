@@ -1,0 +1,317 @@
+import type { Page } from '@playwright/test';
+import { addDays } from '../src/domain/calendar';
+import {
+  billVisit,
+  CODES,
+  confirmRecords,
+  createInstructedPatient,
+  createLastMonthInstant,
+  editRecordText,
+  getLastMonth,
+  getRecord,
+  listSharedFiles,
+  setAgencyFlags,
+} from './support/billing';
+import { expect, test } from './support/fixtures';
+import { getToday, type Station } from './support/station';
+
+const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
+const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name });
+
+/** Bills 山田 花子's visits on the 10th and the 17th of last month. */
+async function billTwoVisits(station: Station, laterCodes = LATER_DAY_CODES) {
+  const patient = await createInstructedPatient(station);
+  return {
+    patient,
+    first: await billVisit(
+      station,
+      patient,
+      { start: createLastMonthInstant(10) },
+      FIRST_DAY_CODES,
+    ),
+    later: await billVisit(
+      station,
+      patient,
+      { start: createLastMonthInstant(17) },
+      laterCodes,
+    ),
+  };
+}
+
+async function openReview(page: Page) {
+  await getButton(page, /の算定 未確定/).click();
+}
+
+async function askToConfirmAll(page: Page) {
+  await getButton(page, 'すべて選択').click();
+  await getButton(page, /件を確定する/).click();
+}
+
+async function confirmAll(page: Page) {
+  await askToConfirmAll(page);
+  await getButton(page, /^確定する$/).click();
+}
+
+test('confirming locks the records against their author', async ({
+  station,
+  openDevice,
+}) => {
+  const { first } = await billTwoVisits(station);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+
+  await confirmAll(page);
+
+  await expect(page.getByRole('radio', { name: '確定済み 2' })).toBeVisible();
+  expect((await getRecord(station, first)).status).toBe('locked');
+  expect((await editRecordText(station.nurse, first)).response.status).toBe(
+    403,
+  );
+});
+
+test('bulk confirmation leaves a flagged record, which is confirmed singly', async ({
+  station,
+  openDevice,
+}) => {
+  const { later } = await billTwoVisits(station, [CODES.basicFee]);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await confirmAll(page);
+  await expect(page.getByRole('radio', { name: '未確定 1' })).toBeVisible();
+
+  await getButton(page, /管理療養費（2日目以降）が未算定です/).click();
+  await getButton(page, '指摘のまま確定する').click();
+
+  await expect(page.getByText('未確定の記録はありません')).toBeVisible();
+  expect((await getRecord(station, later)).status).toBe('locked');
+});
+
+test('a record changed since it was shown is reported and not confirmed', async ({
+  station,
+  openDevice,
+}) => {
+  const { later } = await billTwoVisits(station);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await askToConfirmAll(page);
+
+  await editRecordText(station.nurse, later);
+  await getButton(page, /^確定する$/).click();
+
+  await expect(
+    page.getByText(/1件は確定していません：山田 花子 \d+\/17/),
+  ).toBeVisible();
+  expect((await getRecord(station, later)).status).toBe('submitted');
+});
+
+test("a change to a confirmed record's billing needs confirming again", async ({
+  station,
+  openDevice,
+}) => {
+  const { later } = await billTwoVisits(station);
+  await confirmRecords(station, [later]);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await page.getByRole('radio', { name: '確定済み 1' }).click();
+  await getButton(page, /山田 花子.*8,550円/).click();
+
+  await getButton(page, '算定項目を変更').click();
+  await getButton(page, 'その他の項目を表示').click();
+  await page.getByRole('checkbox', { name: /^情報提供療養費1/ }).click();
+  await getButton(page, '保存する').click();
+
+  await expect(getButton(page, 'この記録を確定する')).toBeVisible();
+  expect(await getRecord(station, later)).toMatchObject({
+    status: 'submitted',
+    body: later.body,
+    billingEntries: [...LATER_DAY_CODES, CODES.municipalityInformation].map(
+      code => ({ code, state: 'entered' }),
+    ),
+  });
+});
+
+test('a back-dated visit flags a confirmed record, and one tap corrects it', async ({
+  station,
+  openDevice,
+}) => {
+  const { patient, first } = await billTwoVisits(station);
+  await confirmRecords(station, [first]);
+  await billVisit(
+    station,
+    patient,
+    { start: createLastMonthInstant(3) },
+    FIRST_DAY_CODES,
+  );
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await getButton(page, '確定済みの記録1件にも指摘があります').click();
+  await getButton(page, /今月は\d+\/3に算定済みです/).click();
+
+  await getButton(page, '修正する').click();
+
+  await expect(getButton(page, 'この記録を確定する')).toBeVisible();
+  const actual = (await getRecord(station, first)).billingEntries.map(
+    entry => entry.code,
+  );
+  expect(actual).toEqual(LATER_DAY_CODES);
+});
+
+test('correcting the billing facts reveals a missed monthly addition', async ({
+  station,
+  openDevice,
+}) => {
+  const patient = await createInstructedPatient(station, {
+    billingFlags: ['twentyFourHourConsent'],
+  });
+  await billVisit(
+    station,
+    patient,
+    { start: createLastMonthInstant(10) },
+    FIRST_DAY_CODES,
+  );
+  await setAgencyFlags(station, ['twentyFourHourResponse']);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await getButton(page, /山田 花子.*12,990円/).click();
+
+  await getButton(page, '算定条件を変更').click();
+  await getButton(page, '現在の登録内容に合わせる').click();
+  await getButton(page, '保存する').click();
+
+  await expect(page.getByText('修正後 19,390円')).toBeVisible();
+});
+
+test('the manager can bill an item that fails a condition, and it stays flagged', async ({
+  station,
+  openDevice,
+}) => {
+  await billTwoVisits(station);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await getButton(page, /山田 花子.*8,550円/).click();
+  await getButton(page, '算定項目を変更').click();
+
+  await page
+    .getByRole('checkbox', { name: '条件に合わない項目も選ぶ' })
+    .click();
+  await page.getByRole('checkbox', { name: /^緊急訪問看護加算/ }).click();
+  await getButton(page, '保存する').click();
+
+  await expect(getButton(page, '指摘のまま確定する')).toBeVisible();
+});
+
+test('a past visit without a record is listed', async ({
+  station,
+  openDevice,
+}) => {
+  await billTwoVisits(station);
+  const patient = await station.createPatient({
+    name: '鈴木 一郎',
+    kana: 'すずき いちろう',
+  });
+  await station.createVisit(patient, { start: createLastMonthInstant(20) });
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+
+  await page.getByRole('radio', { name: '未記録 1' }).click();
+
+  await expect(getButton(page, /鈴木 一郎/)).toBeVisible();
+});
+
+function sumCsvColumn(csv: string, columnName: string) {
+  const [header, ...rows] = csv
+    .trim()
+    .split('\r\n')
+    .map(line => line.split(','));
+  const columnIndex = header.indexOf(columnName);
+  return rows.reduce((total, row) => total + Number(row[columnIndex]), 0);
+}
+
+test("the CSV's totals equal the review's, without the day before the month", async ({
+  station,
+  openDevice,
+}) => {
+  const { patient } = await billTwoVisits(station);
+  const carePatient = await createInstructedPatient(station, {
+    name: '鈴木 一郎',
+    kana: 'すずき いちろう',
+    insuranceType: 'longTermCare',
+    careLevel: '要介護2',
+  });
+  await billVisit(
+    station,
+    carePatient,
+    { start: createLastMonthInstant(1, 8) },
+    [CODES.careVisit60],
+  );
+  await confirmRecords(station, [
+    await billVisit(
+      station,
+      patient,
+      { start: createLastMonthInstant(0) },
+      FIRST_DAY_CODES,
+    ),
+  ]);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await expect(page.getByText('医療保険21,540円')).toBeVisible();
+  await expect(page.getByText('介護保険1,125単位')).toBeVisible();
+
+  await getButton(page, 'CSVを書き出す').click();
+  await getButton(page, 'CSVを共有する').click();
+
+  await expect
+    .poll(() => listSharedFiles(page))
+    .toMatchObject([{ fileName: `billing-${getLastMonth()}.csv` }]);
+  const [file] = await listSharedFiles(page);
+  const csv = Buffer.from(file.base64Content, 'base64').toString();
+  expect([
+    sumCsvColumn(csv, '金額（円）'),
+    sumCsvColumn(csv, '単位数'),
+  ]).toEqual([21_540, 1_125]);
+});
+
+test("a patient's records reach the share sheet as a PDF", async ({
+  station,
+  openDevice,
+}) => {
+  await billTwoVisits(station);
+  const { page } = await openDevice(station.nurse);
+  await page.getByRole('tab', { name: '利用者' }).click();
+  await getButton(page, /山田 花子/).click();
+  await getButton(page, '過去の記録').click();
+
+  await getButton(page, '記録をPDFにする').click();
+  await page.getByRole('radio', { name: '先月' }).click();
+  await getButton(page, 'PDFを共有する').click();
+
+  await expect
+    .poll(() => listSharedFiles(page))
+    .toMatchObject([{ mimeType: 'application/pdf' }]);
+  const [file] = await listSharedFiles(page);
+  expect(Buffer.from(file.base64Content, 'base64').toString('latin1')).toMatch(
+    /^%PDF-.*%%EOF\s*$/s,
+  );
+});
+
+test("an admin's Home lists the instructions that expire within 14 days", async ({
+  station,
+  openDevice,
+}) => {
+  await createInstructedPatient(station, {
+    instructionEnd: addDays(getToday(), 14),
+  });
+  await createInstructedPatient(station, {
+    name: '鈴木 一郎',
+    kana: 'すずき いちろう',
+    instructionEnd: addDays(getToday(), 15),
+  });
+  const { page } = await openDevice(station.admin);
+
+  await getButton(page, '指示書の期限が近い・切れた利用者 1人').click();
+
+  await expect(getButton(page, /山田 花子.*残り14日/)).toBeVisible();
+});

@@ -1,0 +1,150 @@
+import { addDays } from '../../src/domain/calendar';
+import {
+  billVisit,
+  CODES,
+  confirmRecords,
+  createInstructedPatient,
+  createLastMonthInstant,
+  editRecordText,
+  setAgencyFlags,
+} from '../support/billing';
+import { expect } from '../support/fixtures';
+import { getToday, type Station } from '../support/station';
+import { defineScreenshots } from './capture';
+
+const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
+const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];
+
+/** Returns a clean, unconfirmed record. */
+async function billLastMonth(station: Station) {
+  await setAgencyFlags(station, [
+    'twentyFourHourResponse',
+    'specialManagement',
+  ]);
+  const yamada = await createInstructedPatient(station, {
+    instructionEnd: addDays(getToday(), 9),
+  });
+  const watanabe = await createInstructedPatient(station, {
+    name: '渡辺 トミ',
+    kana: 'わたなべ とみ',
+    billingFlags: ['twentyFourHourConsent'],
+  });
+  const suzuki = await createInstructedPatient(station, {
+    name: '鈴木 一郎',
+    kana: 'すずき いちろう',
+    insuranceType: 'longTermCare',
+    careLevel: '要介護4',
+  });
+  const longNamed = await createInstructedPatient(station, {
+    name: 'アレクサンドラ・エリザベス・ヴァンデンバーグ 勅使河原 雅子',
+    kana: 'てしがわら まさこ',
+    insuranceType: 'longTermCare',
+    careLevel: '要支援2',
+    instructionEnd: addDays(getToday(), -1),
+  });
+  const bill = (patient: { id: string }, day: number, codes: string[]) =>
+    billVisit(station, patient, { start: createLastMonthInstant(day) }, codes);
+
+  await confirmRecords(station, [
+    await bill(yamada, 4, FIRST_DAY_CODES),
+    await bill(yamada, 11, FIRST_DAY_CODES),
+  ]);
+  await bill(watanabe, 12, FIRST_DAY_CODES);
+  await bill(suzuki, 13, [CODES.careVisit60]);
+  await bill(longNamed, 20, [CODES.preventiveVisit60]);
+  await bill(watanabe, 19, LATER_DAY_CODES);
+  await station.createVisit(suzuki, { start: createLastMonthInstant(27) });
+  return bill(yamada, 18, LATER_DAY_CODES);
+}
+
+defineScreenshots(
+  'billing review',
+  async ({ station, openDevice, capture, t }) => {
+    const cleanRecord = await billLastMonth(station);
+    const { page, setOnline } = await openDevice(station.admin);
+    const press = (name: string | RegExp) =>
+      page.getByRole('button', { name }).last().click();
+    const openTab = (tab: string, recordCount: number) =>
+      page
+        .getByRole('radio', {
+          name: t(`billing.review.tab.${tab}`, { recordCount }),
+        })
+        .click();
+    const expiringAlert = page.getByRole('button', {
+      name: t('billing.alerts.expiring', { patientCount: 2 }),
+    });
+
+    await expect(expiringAlert).toBeVisible();
+    await capture(page, 'billing-alerts');
+    await expiringAlert.click();
+    await capture(page, 'billing-alerts-instructions');
+    await press(t('common.close'));
+
+    await press(t('billing.alerts.unconfirmed', { month: '', recordCount: 5 }));
+    await press(t('billing.review.selectAll'));
+    await capture(page, 'billing-review');
+
+    await press(/渡辺 トミ.*12,990/);
+    await capture(page, 'billing-review-record');
+    await press(t('billing.facts.edit'));
+    await capture(page, 'billing-review-facts');
+    await press(t('common.close'));
+    await press(t('billing.section.change'));
+    await capture(page, 'billing-review-entry');
+    await press(t('common.back'));
+    await press(t('common.back'));
+
+    await press(t('billing.review.exportCsv'));
+    await capture(page, 'billing-review-csv');
+    await press(t('common.cancel'));
+
+    await press(t('billing.review.confirmSelected', { recordCount: 4 }));
+    await capture(page, 'billing-review-confirm');
+    await editRecordText(station.nurse, cleanRecord);
+    await press(t('billing.review.confirm'));
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await capture(page, 'billing-review-skipped');
+
+    await openTab('locked', 5);
+    await capture(page, 'billing-review-locked');
+    await press(/山田 花子.*\/11 /);
+    await capture(page, 'billing-review-locked-record');
+    await press(t('common.back'));
+    await openTab('unrecorded', 1);
+    await capture(page, 'billing-review-unrecorded');
+
+    await press(t('common.calendar.previousMonth'));
+    await expect(
+      page.getByText(t('billing.review.empty.submitted.title')),
+    ).toBeVisible();
+    await capture(page, 'billing-review-empty');
+    await setOnline(false);
+    await press(t('common.calendar.previousMonth'));
+    await expect(
+      page.getByText(t('common.query.notDownloadedTitle')),
+    ).toBeVisible();
+    await capture(page, 'billing-review-offline');
+  },
+);
+
+defineScreenshots(
+  'record export',
+  async ({ station, openDevice, capture, t }) => {
+    await billLastMonth(station);
+    const { page, setOnline } = await openDevice(station.nurse);
+    await page.getByRole('tab', { name: t('common.tabs.Patients') }).click();
+    await page.getByRole('button', { name: /山田 花子/ }).click();
+    await page.getByRole('button', { name: t('records.listTitle') }).click();
+    await page
+      .getByRole('button', { name: t('billing.recordExport.open') })
+      .click();
+    await capture(page, 'record-export');
+
+    await setOnline(false);
+    await page
+      .getByRole('button', { name: t('billing.recordExport.share') })
+      .click();
+    await expect(page.getByText(t('common.error.unreachable'))).toBeVisible();
+    await capture(page, 'record-export-offline');
+  },
+);

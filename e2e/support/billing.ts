@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+import type { Member } from '../../dev/client/accounts';
+import { getData } from '../../dev/client/apiClient';
+import type {
+  AgencyFlag,
+  PatientInput,
+  VisitInput,
+  VisitRecord,
+} from '../../src/api/schema.generated';
+import {
+  addDays,
+  addMonths,
+  createInstant,
+  getMonth,
+} from '../../src/domain/calendar';
+import { getToday, type Station } from './station';
+
+export { CODES } from '../../src/domain/billing/testSupport/codes';
+
+/** Every date of last month is in the past, whatever today is. */
+export const getLastMonth = () => addMonths(getMonth(getToday()), -1);
+
+/** Returns the instant at `hour` o'clock on a day of last month. */
+export function createLastMonthInstant(day: number, hour = 10) {
+  return createInstant(addDays(`${getLastMonth()}-01`, day - 1), hour * 60);
+}
+
+export function setAgencyFlags({ admin }: Station, billingFlags: AgencyFlag[]) {
+  const body = { name: admin.profile.agency.name, billingFlags };
+  return getData(admin.api.PUT('/agency', { body }));
+}
+
+/** Creates a patient whose instruction covers last month and this one. */
+export function createInstructedPatient(
+  station: Station,
+  overrides: Partial<PatientInput> = {},
+) {
+  return station.createPatient({
+    instructionStart: addDays(getToday(), -90),
+    instructionEnd: addDays(getToday(), 60),
+    ...overrides,
+  });
+}
+
+/** Creates a visit and submits its record with one of each of `codes`. */
+export async function billVisit(
+  station: Station,
+  patient: { id: string },
+  visit: Partial<VisitInput>,
+  codes: string[],
+) {
+  return station.submitRecord(await station.createVisit(patient, visit), {
+    billingEntries: codes.map(code => ({ code, quantity: 1 })),
+  });
+}
+
+export function getRecord({ admin }: Station, { id }: { id: string }) {
+  return getData(admin.api.GET('/records/{id}', { params: { path: { id } } }));
+}
+
+export function confirmRecords({ admin }: Station, records: VisitRecord[]) {
+  const body = { records: records.map(({ id, version }) => ({ id, version })) };
+  return getData(admin.api.POST('/billing/confirmations', { body }));
+}
+
+/** Saves a new version with another text and the same billing. */
+export function editRecordText(editor: Member, record: VisitRecord) {
+  return editor.api.PUT('/records/{id}', {
+    params: { path: { id: record.id } },
+    body: {
+      version: record.version,
+      visitId: record.visitId,
+      status: 'submitted',
+      body: '家族へ説明したことを追記。',
+      billingEntries: record.billingEntries.map(({ code, quantity }) => ({
+        code,
+        quantity,
+      })),
+    },
+  });
+}
+
+export function listSharedFiles(page: Page) {
+  return page.evaluate(() => window.standIns.sharedFiles);
+}
