@@ -3,20 +3,18 @@ import { addDays } from '../src/domain/calendar';
 import {
   billVisit,
   CODES,
-  confirmRecords,
+  FIRST_DAY_CODES,
+  LATER_DAY_CODES,
   createInstructedPatient,
   createLastMonthInstant,
-  editRecordText,
   getLastMonth,
   getRecord,
   listSharedFiles,
   setAgencyFlags,
 } from './support/billing';
+import { lockRecord, updateRecord } from './support/editorData';
 import { expect, test } from './support/fixtures';
 import { getToday, type Station } from './support/station';
-
-const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
-const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name });
@@ -67,9 +65,9 @@ test('confirming locks the records against their author', async ({
 
   await expect(page.getByRole('radio', { name: '確定済み 2' })).toBeVisible();
   expect((await getRecord(station, first)).status).toBe('locked');
-  expect((await editRecordText(station.nurse, first)).response.status).toBe(
-    403,
-  );
+  await expect(
+    updateRecord(station.nurse, first, { body: '追記' }),
+  ).rejects.toThrow('status=403');
 });
 
 test('bulk confirmation leaves a flagged record, which is confirmed singly', async ({
@@ -98,7 +96,7 @@ test('a record changed since it was shown is reported and not confirmed', async 
   await openReview(page);
   await askToConfirmAll(page);
 
-  await editRecordText(station.nurse, later);
+  await updateRecord(station.nurse, later, { body: '追記' });
   await getButton(page, /^確定する$/).click();
 
   await expect(
@@ -112,7 +110,7 @@ test("a change to a confirmed record's billing needs confirming again", async ({
   openDevice,
 }) => {
   const { later } = await billTwoVisits(station);
-  await confirmRecords(station, [later]);
+  await lockRecord(station, later);
   const { page } = await openDevice(station.admin);
   await openReview(page);
   await page.getByRole('radio', { name: '確定済み 1' }).click();
@@ -138,7 +136,7 @@ test('a back-dated visit flags a confirmed record, and one tap corrects it', asy
   openDevice,
 }) => {
   const { patient, first } = await billTwoVisits(station);
-  await confirmRecords(station, [first]);
+  await lockRecord(station, first);
   await billVisit(
     station,
     patient,
@@ -221,6 +219,38 @@ test('a past visit without a record is listed', async ({
   await expect(getButton(page, /鈴木 一郎/)).toBeVisible();
 });
 
+test('a month of 560 records is listed virtualized and confirmed at once', async ({
+  station,
+  openDevice,
+}) => {
+  const days = Array.from({ length: 28 }, (_, index) => index + 1);
+  await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      const patient = await createInstructedPatient(station, {
+        insuranceType: 'longTermCare',
+        careLevel: '要介護2',
+      });
+      for (const day of days) {
+        await billVisit(
+          station,
+          patient,
+          { start: createLastMonthInstant(day) },
+          [CODES.careVisit60],
+        );
+      }
+    }),
+  );
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+
+  await confirmAll(page);
+
+  await page.getByRole('radio', { name: '確定済み 560' }).click();
+  const rows = page.getByText('1,125単位');
+  await expect(rows.nth(30)).toBeAttached();
+  expect(await rows.count()).toBeLessThan(280);
+});
+
 function sumCsvColumn(csv: string, columnName: string) {
   const [header, ...rows] = csv
     .trim()
@@ -247,14 +277,15 @@ test("the CSV's totals equal the review's, without the day before the month", as
     { start: createLastMonthInstant(1, 8) },
     [CODES.careVisit60],
   );
-  await confirmRecords(station, [
+  await lockRecord(
+    station,
     await billVisit(
       station,
       patient,
       { start: createLastMonthInstant(0) },
       FIRST_DAY_CODES,
     ),
-  ]);
+  );
   const { page } = await openDevice(station.admin);
   await openReview(page);
   await expect(page.getByText('医療保険21,540円')).toBeVisible();

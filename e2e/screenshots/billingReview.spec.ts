@@ -2,18 +2,16 @@ import { addDays } from '../../src/domain/calendar';
 import {
   billVisit,
   CODES,
-  confirmRecords,
+  FIRST_DAY_CODES,
+  LATER_DAY_CODES,
   createInstructedPatient,
   createLastMonthInstant,
-  editRecordText,
   setAgencyFlags,
 } from '../support/billing';
+import { lockRecord, updateRecord } from '../support/editorData';
 import { expect } from '../support/fixtures';
 import { getToday, type Station } from '../support/station';
 import { defineScreenshots } from './capture';
-
-const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
-const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];
 
 /** Returns a clean, unconfirmed record. */
 async function billLastMonth(station: Station) {
@@ -45,10 +43,8 @@ async function billLastMonth(station: Station) {
   const bill = (patient: { id: string }, day: number, codes: string[]) =>
     billVisit(station, patient, { start: createLastMonthInstant(day) }, codes);
 
-  await confirmRecords(station, [
-    await bill(yamada, 4, FIRST_DAY_CODES),
-    await bill(yamada, 11, FIRST_DAY_CODES),
-  ]);
+  await lockRecord(station, await bill(yamada, 4, FIRST_DAY_CODES));
+  await lockRecord(station, await bill(yamada, 11, FIRST_DAY_CODES));
   await bill(watanabe, 12, FIRST_DAY_CODES);
   await bill(suzuki, 13, [CODES.careVisit60]);
   await bill(longNamed, 20, [CODES.preventiveVisit60]);
@@ -100,9 +96,13 @@ defineScreenshots(
 
     await press(t('billing.review.confirmSelected', { recordCount: 4 }));
     await capture(page, 'billing-review-confirm');
-    await editRecordText(station.nurse, cleanRecord);
+    await updateRecord(station.nurse, cleanRecord, { body: '追記' });
     await press(t('billing.review.confirm'));
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    const toast = page.getByText(
+      t('billing.review.partlyConfirmed', { recordCount: 1 }),
+    );
+    await expect(toast).toBeVisible();
+    await expect(toast).toBeHidden();
     await capture(page, 'billing-review-skipped');
 
     await openTab('locked', 5);

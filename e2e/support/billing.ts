@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
-import type { Member } from '../../dev/client/accounts';
 import { getData } from '../../dev/client/apiClient';
 import type {
   AgencyFlag,
   PatientInput,
   VisitInput,
-  VisitRecord,
 } from '../../src/api/schema.generated';
 import {
   addDays,
@@ -13,9 +11,14 @@ import {
   createInstant,
   getMonth,
 } from '../../src/domain/calendar';
+import { i18n } from '../../src/i18n';
 import { getToday, type Station } from './station';
 
-export { CODES } from '../../src/domain/billing/testSupport/codes';
+export {
+  CODES,
+  FIRST_DAY_CODES,
+  LATER_DAY_CODES,
+} from '../../src/domain/billing/testSupport/codes';
 
 /** Every date of last month is in the past, whatever today is. */
 export const getLastMonth = () => addMonths(getMonth(getToday()), -1);
@@ -58,28 +61,27 @@ export function getRecord({ admin }: Station, { id }: { id: string }) {
   return getData(admin.api.GET('/records/{id}', { params: { path: { id } } }));
 }
 
-export function confirmRecords({ admin }: Station, records: VisitRecord[]) {
-  const body = { records: records.map(({ id, version }) => ({ id, version })) };
-  return getData(admin.api.POST('/billing/confirmations', { body }));
-}
-
-/** Saves a new version with another text and the same billing. */
-export function editRecordText(editor: Member, record: VisitRecord) {
-  return editor.api.PUT('/records/{id}', {
-    params: { path: { id: record.id } },
-    body: {
-      version: record.version,
-      visitId: record.visitId,
-      status: 'submitted',
-      body: '家族へ説明したことを追記。',
-      billingEntries: record.billingEntries.map(({ code, quantity }) => ({
-        code,
-        quantity,
-      })),
-    },
-  });
-}
-
 export function listSharedFiles(page: Page) {
   return page.evaluate(() => window.standIns.sharedFiles);
+}
+
+/** Changes the hour of the editor's start time. */
+export async function setStartHour(
+  page: Page,
+  hour: number,
+  t = i18n.getFixedT('ja'),
+) {
+  await page
+    .getByRole('button', { name: t('editor.times.start') })
+    .first()
+    .click();
+  await page
+    .getByRole('radio', {
+      name: t('common.calendar.hourOption', { value: hour }),
+      exact: true,
+    })
+    .click();
+  await page
+    .getByRole('button', { name: t('common.done'), exact: true })
+    .click();
 }

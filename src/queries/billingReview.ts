@@ -20,6 +20,7 @@ import type {
 } from '../api/schema.generated';
 import { addDays, getMonthEnd } from '../domain/calendar';
 import { INSTRUCTION_WARNING_DAY_COUNT } from '../domain/instruction';
+import { getRecordContent } from '../domain/recordContent';
 import { useToday } from '../hooks/useNow';
 import { useIdempotentWrite, useReportChange } from './resource';
 import { useApi } from './session';
@@ -160,16 +161,7 @@ export function useCorrectBilling(): UseMutationResult<
       const body = {
         visitId: stored.visitId,
         status: 'submitted' as const,
-        startedAt: stored.startedAt,
-        endedAt: stored.endedAt,
-        vitals: stored.vitals,
-        body: stored.body,
-        handoverNote: stored.handoverNote,
-        templateIds: stored.templateIds,
-        billingEntries: stored.billingEntries.map(({ code, quantity }) => ({
-          code,
-          quantity,
-        })),
+        ...getRecordContent(stored),
         ...changes,
         version,
       };

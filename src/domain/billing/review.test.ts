@@ -5,14 +5,13 @@ import {
   applySuggestions,
   CARE_FACTS,
   CODES,
+  FIRST_DAY_CODES,
+  LATER_DAY_CODES,
   createPatient,
   createRecord,
   feeTable,
   TWENTY_FOUR_HOUR_FACTS,
 } from './testSupport/fixtures';
-
-const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
-const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];
 
 function reviewJanuary(records: BilledRecord[], patient = createPatient()) {
   return reviewMonth({

@@ -179,6 +179,7 @@ export const billing: typeof source = {
   },
   record: {
     items: 'Billing items',
+    change: 'Change',
     correction: 'Corrected: {{amount}}',
     applyCorrection: 'Correct',
     corrected: 'Billing corrected',

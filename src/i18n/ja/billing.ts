@@ -108,8 +108,8 @@ export const billing = {
     planned30To59Minutes: '予定が30分以上60分未満の訪問が対象です',
     planned60MinutesOrMore: '予定が60分以上の訪問が対象です',
     planned90Minutes: '予定が90分の訪問が対象です',
-    eveningOrEarlyStart: '6〜8時・18〜22時の開始が対象です',
-    lateNightStart: '22〜6時の開始が対象です',
+    eveningOrEarlyStart: '6〜8時・18〜22時が対象です',
+    lateNightStart: '22〜6時が対象です',
     daytimeRate: '8〜18時の開始が対象です',
     eveningOrEarlyRate:
       '6〜8時・18〜22時の開始が対象です（月の最初の緊急訪問を除く）',
@@ -175,6 +175,7 @@ export const billing = {
   },
   record: {
     items: '算定項目',
+    change: '変更',
     correction: '修正後 {{amount}}',
     applyCorrection: '修正する',
     corrected: '算定を修正しました',
@@ -182,7 +183,7 @@ export const billing = {
     changed: 'ほかの端末で変更されました。内容を確認してください',
     confirm: 'この記録を確定する',
     confirmFlagged: '指摘のまま確定する',
-    locked: '確定済みです。算定を変更すると未確定に戻ります',
+    locked: '確定済み。変更すると未確定に戻ります',
     openRecord: '訪問記録を開く',
     openPatient: '利用者情報・指示書を開く',
   },

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ListRowContent } from '../../components/ListRow';
+import { Typography } from '../../components/Typography';
 import type { BillingItem } from '../../domain/billing/feeTable';
 import { subtractItems } from '../../domain/billing/suggestion';
 import { i18n } from '../../i18n';
@@ -46,7 +46,12 @@ export function SuggestionCard({
 }: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <ListRowContent title={title} subtitle={description} />
+      <View style={styles.text}>
+        <Typography variant="label">{title}</Typography>
+        <Typography variant="caption" color="textMuted">
+          {description}
+        </Typography>
+      </View>
       <Button
         compact
         variant="secondary"
@@ -54,7 +59,6 @@ export function SuggestionCard({
         label={applyLabel}
         loading={loading}
         onPress={onApply}
-        style={styles.button}
       />
     </Card>
   );
@@ -63,8 +67,11 @@ export function SuggestionCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: spacing.md,
   },
-  button: { maxWidth: '45%' },
+  // A button that would leave the text less than this share moves below it.
+  text: { flexGrow: 1, flexBasis: '58%' },
 });

@@ -13,7 +13,6 @@ export const CODES = {
   longVisit: '510002570',
   evening: '510003970',
   lateNight: '510004070',
-  secondAssistantNurse: '510002970',
   municipalityInformation: '570000110',
   secondNurse: '510002770',
   aideOnceInDay: '510003370',
@@ -30,3 +29,6 @@ export const CODES = {
   noCharge: 'no-charge-medical',
   careNoCharge: 'no-charge-long-term-care',
 };
+
+export const FIRST_DAY_CODES = [CODES.basicFee, CODES.firstDayManagement];
+export const LATER_DAY_CODES = [CODES.basicFee, CODES.laterDayManagement];

@@ -11,7 +11,7 @@ import { createFeeTable, toItems, type BillingItem } from '../feeTable';
 import { suggestEntries } from '../suggestion';
 import { priceItems } from '../totals';
 
-export { CODES } from './codes';
+export { CODES, FIRST_DAY_CODES, LATER_DAY_CODES } from './codes';
 
 export const feeTable = createFeeTable(codes as BillingCode[]);
 

@@ -11,7 +11,7 @@ import { useConfirmBilling } from '../../../queries/billingReview';
 interface Props {
   showsButton: boolean;
   selectedRecords: ReviewedRecord[];
-  onConfirmed(skippedRecords: ReviewedRecord[]): void;
+  onConfirmed(skippedIds: string[]): void;
 }
 
 export function BulkConfirmation({
@@ -31,9 +31,7 @@ export function BulkConfirmation({
         onError: showErrorToast,
         onSuccess({ confirmedIds, skippedIds }) {
           setAskedRecords(undefined);
-          onConfirmed(
-            records.filter(({ record }) => skippedIds.includes(record.id)),
-          );
+          onConfirmed(skippedIds);
           if (skippedIds.length > 0) {
             showToast(
               t('billing.review.partlyConfirmed', {

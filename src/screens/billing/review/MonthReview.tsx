@@ -33,6 +33,37 @@ function countTabRows(review: Review, tab: ReviewTab): number {
     : countRecords(review[tab]);
 }
 
+interface SkippedBannerProps {
+  records: ReviewedRecord[];
+  skippedIds: string[];
+}
+
+/** Names the records that the last bulk confirmation skipped, until they are confirmed. */
+function SkippedBanner({
+  records,
+  skippedIds,
+}: SkippedBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const names = records
+    .filter(
+      ({ record }) =>
+        record.status === 'submitted' && skippedIds.includes(record.id),
+    )
+    .map(
+      ({ patient, context }) =>
+        `${patient.name} ${formatMonthDay(context.date)}`,
+    );
+  return names.length > 0 ? (
+    <Banner
+      tone="danger"
+      message={t('billing.review.skipped', {
+        recordCount: names.length,
+        names: joinParts(...names),
+      })}
+    />
+  ) : null;
+}
+
 interface Props {
   month: string;
   onChangeMonth(month: string): void;
@@ -51,7 +82,7 @@ export function MonthReview({
   const [tab, setTab] = useState<ReviewTab>('submitted');
   const [openRecordId, setOpenRecordId] = useState<string>();
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const [skippedRecords, setSkippedRecords] = useState<ReviewedRecord[]>([]);
+  const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const openRecord = review?.records.find(
     ({ record }) => record.id === openRecordId,
   );
@@ -117,19 +148,8 @@ export function MonthReview({
         {monthStepper}
         <StaleDataBanner query={query} />
         <MonthTotals records={review.records} />
-        {skippedRecords.length > 0 && (
-          <Banner
-            tone="danger"
-            message={t('billing.review.skipped', {
-              recordCount: skippedRecords.length,
-              names: joinParts(
-                ...skippedRecords.map(
-                  ({ patient, context }) =>
-                    `${patient.name} ${formatMonthDay(context.date)}`,
-                ),
-              ),
-            })}
-          />
+        {tab === 'submitted' && (
+          <SkippedBanner records={review.records} skippedIds={skippedIds} />
         )}
         {tab === 'submitted' && review.locked.flagged.length > 0 && (
           <Banner
@@ -143,7 +163,7 @@ export function MonthReview({
       <BulkConfirmation
         showsButton={tab === 'submitted' && review.submitted.clean.length > 0}
         selectedRecords={selection.selectedRecords}
-        onConfirmed={setSkippedRecords}
+        onConfirmed={setSkippedIds}
       />
       {isExportOpen && (
         <CsvExportSheet

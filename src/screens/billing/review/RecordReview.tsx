@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowsCard } from '../../../components/Card';
@@ -17,6 +18,7 @@ import { priceItems } from '../../../domain/billing/totals';
 import { formatDateTime, joinParts } from '../../../i18n/formatters';
 import { useConfirmBilling } from '../../../queries/billingReview';
 import { useStaffName } from '../../../queries/staff';
+import { spacing } from '../../../theme';
 import { BillingSummary } from '../BillingSummary';
 import { formatTotal } from '../billingText';
 import { describeChanges, SuggestionCard } from '../SuggestionCard';
@@ -85,9 +87,10 @@ export function RecordReview({ reviewed, onClose }: Props): ReactElement {
       <Button
         compact
         variant="link"
-        label={t('common.edit')}
+        label={t('billing.record.change')}
         accessibilityLabel={label}
         onPress={() => setEditor({ part, reviewed })}
+        style={styles.editButton}
       />
     );
   }
@@ -171,3 +174,7 @@ export function RecordReview({ reviewed, onClose }: Props): ReactElement {
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+});

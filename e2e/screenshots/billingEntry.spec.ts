@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+import { createInstant, getMonth } from '../../src/domain/calendar';
+import {
+  billVisit,
+  CODES,
+  createInstructedPatient,
+  FIRST_DAY_CODES,
+  setAgencyFlags,
+  setStartHour,
+} from '../support/billing';
+import { applyBilling, getButton, openVisit } from '../support/editorActions';
+import { expect } from '../support/fixtures';
+import { getToday } from '../support/station';
+import { defineScreenshots } from './capture';
+
+async function showBillingSection(page: Page, t) {
+  await getButton(page, t('billing.section.choose'))
+    .or(getButton(page, t('billing.section.change')))
+    .waitFor();
+  await page.getByRole('radio', { name: t('editor.sections.billing') }).click();
+}
+
+defineScreenshots(
+  'medical billing',
+  async ({ station, openDevice, capture, t }) => {
+    await setAgencyFlags(station, [
+      'twentyFourHourResponse',
+      'specialManagement',
+    ]);
+    const patient = await createInstructedPatient(station, {
+      billingFlags: ['twentyFourHourConsent', 'appendix8'],
+    });
+    await billVisit(
+      station,
+      patient,
+      {
+        start: createInstant(`${getMonth(getToday())}-01`, 9 * 60),
+        staffId: station.admin.profile.id,
+      },
+      [...FIRST_DAY_CODES, CODES.twentyFourHourResponse],
+    );
+    await station.createVisit(patient);
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page, patient.name, t);
+
+    await showBillingSection(page, t);
+    await capture(page, 'billing-suggestion');
+    await applyBilling(page, t);
+    await showBillingSection(page, t);
+    await capture(page, 'billing-applied');
+    await getButton(page, t('billing.section.change')).click();
+    await capture(page, 'billing-entry');
+    await getButton(page, t('billing.entry.showOther')).click();
+    await page
+      .getByRole('heading', { name: t('billing.entry.other') })
+      .evaluate(heading => heading.scrollIntoView());
+    await capture(page, 'billing-entry-other');
+  },
+);
+
+defineScreenshots(
+  'therapy billing',
+  async ({ station, openDevice, capture, t }) => {
+    await setAgencyFlags(station, ['serviceSystem1']);
+    const therapist = await station.addStaff('田中 健', {
+      profession: 'therapist',
+    });
+    const patient = await createInstructedPatient(station, {
+      insuranceType: 'longTermCare',
+      careLevel: '要介護3',
+    });
+    await station.createVisit(patient, {
+      staffId: therapist.profile.id,
+      visitType: 'rehab',
+    });
+    const { page } = await openDevice(therapist);
+    await openVisit(page, patient.name, t);
+    await applyBilling(page, t);
+    await setStartHour(page, 7, t);
+
+    await showBillingSection(page, t);
+    await capture(page, 'billing-outdated');
+    await getButton(page, t('billing.section.change')).click();
+    await capture(page, 'billing-entry-therapy');
+  },
+);
+
+defineScreenshots(
+  'billing without facts',
+  async ({ station, openDevice, capture, t }) => {
+    const patient = await station.createPatient({
+      insuranceType: 'longTermCare',
+    });
+    await station.createVisit(patient);
+    const { page } = await openDevice(station.nurse, {
+      prepare: devicePage =>
+        devicePage.route('**/billing-history?*', route => route.abort()),
+    });
+    await openVisit(page, patient.name, t);
+    await expect(
+      page.getByText(t('billing.notice.historyUnknown')),
+    ).toBeVisible();
+
+    await showBillingSection(page, t);
+    await capture(page, 'billing-missing-facts');
+    await getButton(page, t('billing.section.choose')).click();
+    await capture(page, 'billing-entry-missing-facts');
+  },
+);
