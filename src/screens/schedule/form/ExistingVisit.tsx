@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../api/schema.generated';
-import { QueryPlaceholder } from '../../../components/QueryState';
-import { Screen, ScreenBody } from '../../../components/Screen';
+import { QueryScreen } from '../../../components/QueryScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { isVisitOpen } from '../../../domain/schedule/visit';
 import { useVisit, useVisitRefusal } from '../../../queries/visits';
@@ -37,24 +36,19 @@ export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
         />
       );
     }
+    if (!visit) {
+      return (
+        <QueryScreen title={t('schedule.form.viewTitle')} query={visitQuery} />
+      );
+    }
     const header = (
       <ScreenHeader
-        title={visit?.patientName ?? t('schedule.form.viewTitle')}
-        subtitle={visit && formatVisitDateTimes(visit)}
-        trailing={visit && <VisitStatusBadge status={visit.status} />}
+        title={visit.patientName}
+        subtitle={formatVisitDateTimes(visit)}
+        trailing={<VisitStatusBadge status={visit.status} />}
         onBack={navigation.goBack}
       />
     );
-    if (!visit) {
-      return (
-        <Screen>
-          {header}
-          <ScreenBody>
-            <QueryPlaceholder query={visitQuery} />
-          </ScreenBody>
-        </Screen>
-      );
-    }
     const notice = refusal && <RefusalNotice refusal={refusal} />;
     const viewProps = { visit, header, notice };
     const openStatusSheet = (): void => setStatusSheetVisit(visit);

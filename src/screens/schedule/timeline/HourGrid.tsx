@@ -34,7 +34,7 @@ export function HourGrid({
 
 const styles = StyleSheet.create({
   grid: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  hour: { flexDirection: 'row' },
+  hour: { flexDirection: 'row', alignItems: 'flex-start' },
   label: {
     width: HOUR_LABEL_WIDTH,
     marginTop: -typeScale.caption.lineHeight / 2,

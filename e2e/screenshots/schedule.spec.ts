@@ -1,0 +1,128 @@
+import type { Page } from '@playwright/test';
+import { startClockAt } from '../support/editorData';
+import {
+  getVisitTile,
+  parseTime,
+  startDrag,
+  updateStoredVisit,
+} from '../support/schedule';
+import { pressButton, selectOption } from '../support/scheduleFixtures';
+import { defineScreenshots } from './capture';
+import {
+  createBusyWeek,
+  createCrowdedDay,
+  createNurseDay,
+} from './scheduleData';
+
+async function openSchedule(page: Page, tabName: string) {
+  await page.getByRole('tab', { name: tabName }).click();
+  await getVisitTile(page, '山田 花子').waitFor();
+}
+
+defineScreenshots('schedule', async ({ station, openDevice, capture, t }) => {
+  await createNurseDay(station);
+  await createCrowdedDay(station);
+  await createBusyWeek(station);
+  const { page, setOnline } = await openDevice(
+    station.nurse,
+    startClockAt(parseTime('12:25')),
+  );
+  await openSchedule(page, t('common.tabs.Schedule'));
+  await capture(page, 'schedule-day');
+
+  await startDrag(page, getVisitTile(page, '山田 花子'), { minutes: -135 });
+  await capture(page, 'schedule-drag');
+  await page.mouse.up();
+  await capture(page, 'schedule-undo');
+
+  await page.getByRole('radio').filter({ hasText: '15' }).click();
+  await capture(page, 'schedule-day-overlap');
+  await page.getByRole('radio').filter({ hasText: '14' }).click();
+
+  await pressButton(page, t('schedule.reassign.title'));
+  await page.getByRole('radio', { name: '高木 遥' }).last().click();
+  await capture(page, 'schedule-reassign');
+  await page.keyboard.press('Escape');
+
+  await selectOption(page, t('schedule.period.week'));
+  await capture(page, 'schedule-week');
+  await selectOption(page, t('schedule.scope.all'));
+  await getVisitTile(page, '小林 清').first().waitFor();
+  await capture(page, 'schedule-week-all-staff');
+  await page.getByTestId('week-roster').evaluate(list => list.scrollTo(0, 450));
+  await capture(page, 'schedule-week-all-staff-scrolled');
+  await selectOption(page, t('schedule.period.day'));
+  await capture(page, 'schedule-day-all-staff');
+
+  await setOnline(false);
+  await page.reload();
+  await openSchedule(page, t('common.tabs.Schedule'));
+  await capture(page, 'schedule-offline');
+});
+
+defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
+  const visit = await createNurseDay(station);
+  const { page, setOnline } = await openDevice(
+    station.nurse,
+    startClockAt(parseTime('12:25')),
+  );
+  await openSchedule(page, t('common.tabs.Schedule'));
+  const saveForm = () => pressButton(page, t('common.save'));
+
+  await pressButton(page, t('schedule.addVisit'));
+  await capture(page, 'visit-new');
+  await page.getByRole('textbox').fill('91');
+  await saveForm();
+  await capture(page, 'visit-new-errors');
+  await pressButton(page, t('schedule.form.patient'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: '伊藤 茂' })
+    .click();
+  await selectOption(page, '60');
+  await selectOption(page, t('schedule.form.repeatWeekly'));
+  await page.getByRole('radio').last().click();
+  await capture(page, 'visit-new-weekly');
+  await page.getByRole('button', { name: '山田 花子' }).click();
+  await capture(page, 'visit-warnings');
+  await page.keyboard.press('Escape');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.leave.confirm'));
+
+  await getVisitTile(page, '鈴木 一郎').click();
+  await capture(page, 'visit-recorded');
+  await pressButton(page, t('common.back'));
+
+  await getVisitTile(page, '山田 花子').click();
+  await selectOption(page, '30');
+  await capture(page, 'visit-edit');
+  await page.getByRole('button', { name: '佐藤 美咲' }).click();
+  await capture(page, 'visit-staff');
+  await page.keyboard.press('Escape');
+  const movedVisit = await updateStoredVisit(station.admin, visit, {
+    start: parseTime('14:00'),
+  });
+  await saveForm();
+  await page.getByText(t('schedule.stale.message')).waitFor();
+  await capture(page, 'visit-conflict');
+  await pressButton(page, t('schedule.stale.keepCurrent'));
+
+  await getVisitTile(page, '山田 花子').click();
+  await pressButton(page, t('schedule.cancel.action'));
+  await capture(page, 'visit-cancel');
+  await setOnline(false);
+  await pressButton(page, t('schedule.cancel.confirm'));
+  await page.getByText(t('schedule.queued')).waitFor();
+  await capture(page, 'visit-cancelled');
+  await pressButton(page, t('common.back'));
+
+  await updateStoredVisit(station.admin, movedVisit, { durationMin: 40 });
+  await setOnline(true);
+  const refusalBanner = page.getByRole('button', {
+    name: t('schedule.refused', { name: '山田 花子' }),
+  });
+  await refusalBanner.waitFor();
+  await capture(page, 'schedule-refused');
+  await refusalBanner.click();
+  await capture(page, 'visit-queued-conflict');
+});

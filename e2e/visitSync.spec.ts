@@ -1,0 +1,144 @@
+import { expect } from './support/fixtures';
+import {
+  deactivateStaff,
+  getVisitTile,
+  listStoredStarts,
+  listStoredVisits,
+  parseTime,
+  scheduleVisit,
+  startDrag,
+  updateStoredVisit,
+} from './support/schedule';
+import {
+  fillNewVisit,
+  pressButton,
+  selectStartTime,
+  test,
+} from './support/scheduleFixtures';
+
+const REFUSAL_MESSAGE = '山田 花子さんの予定を送信できませんでした';
+const CONFLICT_CHOICES = [
+  { choice: '最新の予定を残す', expected: '1/14（水）10:00' },
+  { choice: 'この端末の変更で保存', expected: '1/14（水）15:00' },
+];
+
+test('a visit created offline says that clashes are unchecked, and is sent on reconnect', async ({
+  station,
+  openSchedule,
+}) => {
+  await scheduleVisit(station, '山田 花子', '13:00');
+  const { page, setOnline } = await openSchedule();
+  await setOnline(false);
+
+  await fillNewVisit(page, '山田 花子', '10:00');
+  await expect(page.getByText('重なりを確認しきれていません')).toBeVisible();
+  await pressButton(page, '保存する');
+  await expect(getVisitTile(page, '山田 花子')).toHaveCount(2);
+  await setOnline(true);
+
+  await expect
+    .poll(() => listStoredStarts(station))
+    .toEqual(['1/14（水）10:00', '1/14（水）13:00']);
+});
+
+test('a visit moved and then cancelled offline is sent on reconnect', async ({
+  station,
+  openSchedule,
+}) => {
+  await scheduleVisit(station, '山田 花子', '11:00');
+  const { page, setOnline } = await openSchedule();
+  await setOnline(false);
+
+  await startDrag(page, getVisitTile(page, '山田 花子'), { minutes: 30 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: '11:30〜12:30' }).click();
+  await pressButton(page, 'この訪問をキャンセル');
+  await pressButton(page, 'キャンセルする');
+  await expect(page.getByText('電波が戻ると送信します')).toBeVisible();
+  await setOnline(true);
+
+  await expect
+    .poll(() => listStoredVisits(station))
+    .toMatchObject([{ status: 'cancelled' }]);
+  expect(await listStoredStarts(station)).toEqual(['1/14（水）11:30']);
+});
+
+for (const { choice, expected } of CONFLICT_CHOICES) {
+  test(`a stale edit shows the newer visit, and ${choice} stores ${expected}`, async ({
+    station,
+    openSchedule,
+  }) => {
+    const visit = await scheduleVisit(station, '山田 花子', '13:00');
+    const { page } = await openSchedule();
+    await getVisitTile(page, '山田 花子').click();
+    await selectStartTime(page, '15:00');
+    await updateStoredVisit(station.admin, visit, {
+      start: parseTime('10:00'),
+    });
+
+    await pressButton(page, '保存する');
+    await expect(page.getByRole('dialog')).toContainText('10:00〜11:00');
+    await pressButton(page, choice);
+
+    await expect(
+      page.getByRole('button', { name: `山田 花子・${expected}` }),
+    ).toBeVisible();
+    expect(await listStoredStarts(station)).toEqual([expected]);
+  });
+
+  test(`a stale queued edit shows the newer visit, and ${choice} stores ${expected}`, async ({
+    station,
+    openSchedule,
+  }) => {
+    const visit = await scheduleVisit(station, '山田 花子', '13:00');
+    const { page, setOnline } = await openSchedule();
+    await setOnline(false);
+    await getVisitTile(page, '山田 花子').click();
+    await selectStartTime(page, '15:00');
+    await pressButton(page, '保存する');
+    await page.getByRole('tab', { name: '予定' }).waitFor();
+    await updateStoredVisit(station.admin, visit, {
+      start: parseTime('10:00'),
+    });
+    await setOnline(true);
+
+    await pressButton(page, REFUSAL_MESSAGE);
+    await expect(page.getByText('1/14（水）10:00〜11:00')).toBeVisible();
+    await pressButton(page, choice);
+
+    await expect(
+      page.getByRole('button', { name: `山田 花子・${expected}` }),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: REFUSAL_MESSAGE }),
+    ).toBeHidden();
+    expect(await listStoredStarts(station)).toEqual([expected]);
+  });
+}
+
+test('a queued visit that the server refuses can be corrected', async ({
+  station,
+  openSchedule,
+}) => {
+  const colleague = await station.addStaff('高木 遥');
+  await station.createPatient();
+  const { page, setOnline } = await openSchedule();
+  await fillNewVisit(page, '山田 花子', '10:00');
+  await pressButton(page, /^担当者/);
+  await pressButton(page, /^高木 遥/);
+  await setOnline(false);
+  await pressButton(page, '保存する');
+  await deactivateStaff(station, colleague);
+  await page.getByRole('tab', { name: '予定' }).waitFor();
+  await setOnline(true);
+
+  await pressButton(page, REFUSAL_MESSAGE);
+  await expect(page.getByRole('alert')).toHaveText('停止中の職員は選べません');
+  await pressButton(page, /^担当者/);
+  await pressButton(page, /^佐藤 美咲/);
+  await pressButton(page, '保存する');
+
+  await expect
+    .poll(() => listStoredVisits(station))
+    .toMatchObject([{ staffId: station.nurse.profile.id }]);
+});
