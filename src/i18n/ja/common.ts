@@ -66,7 +66,7 @@ export const common = {
   insuranceType: { medical: '医療保険', longTermCare: '介護保険' },
   role: { nurse: 'スタッフ', admin: '管理者' },
   profession: {
-    nurse: '看護師・保健師',
+    nurse: '看護師',
     assistantNurse: '准看護師',
     therapist: '療法士',
   },
