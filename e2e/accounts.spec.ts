@@ -14,7 +14,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/station';
 
-const UNKNOWN_ACCOUNT_TITLE = '事業所に追加を依頼してください';
+const UNKNOWN_ACCOUNT_TITLE = '事業所に追加を 依頼してください';
 const INVALID_CODE_MESSAGE = 'コードが違うか、期限が切れています';
 
 test('acceptance check 1: an unknown account is asked to contact its office and sees no data', async ({

@@ -20,7 +20,7 @@ async function openStaffMember(page: Page, name: string) {
 
 async function acceptInvitation(page: Page, code: string) {
   await getField(page, '招待コード').fill(code);
-  await getButton(page, 'ステーションに参加する').click();
+  await getButton(page, '参加する').click();
 }
 
 test('an invited nurse creates an account and joins', async ({

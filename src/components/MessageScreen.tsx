@@ -4,16 +4,23 @@ import { EmptyState } from './EmptyState';
 import { Screen, ScreenBody, ScreenFooter } from './Screen';
 
 interface Props extends Omit<ComponentProps<typeof EmptyState>, 'children'> {
-  /** The footer's notices and actions. */
+  /** Shown above the message, and scrolls with it. */
+  notice?: ReactNode;
+  /** The footer's actions. */
   children: ReactNode;
 }
 
 /** A screen without a header that holds one message. It needs no navigator. */
-export function MessageScreen({ children, ...message }: Props): ReactElement {
+export function MessageScreen({
+  notice,
+  children,
+  ...message
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Screen>
       <ScreenBody style={{ marginTop: insets.top }}>
+        {notice}
         <EmptyState {...message} />
       </ScreenBody>
       <ScreenFooter>{children}</ScreenFooter>

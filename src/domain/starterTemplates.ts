@@ -6,7 +6,7 @@ function createStatement(label: string, text = `${label}。`): TemplateItem {
 }
 
 function createChoice(label: string, choices: string[]): TemplateItem {
-  return { label, text: label, choices };
+  return { label, text: '', choices };
 }
 
 export const STARTER_TEMPLATES: TemplateInput[] = [

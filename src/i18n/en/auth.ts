@@ -14,7 +14,7 @@ export const auth: typeof source = {
   },
   field: {
     email: 'Email address',
-    emailPlaceholder: 'sato@example.jp',
+    emailPlaceholder: 'e.g. sato@example.jp',
     invalidEmail: 'Enter an address such as sato@example.jp',
     password: 'Password',
     newPassword: 'New password',
@@ -24,9 +24,9 @@ export const auth: typeof source = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     displayName: 'Name',
-    displayNamePlaceholder: 'Misaki Sato',
+    displayNamePlaceholder: 'e.g. Misaki Sato',
     agencyName: 'Station name',
-    agencyNamePlaceholder: 'Sakura Nursing Station',
+    agencyNamePlaceholder: 'e.g. Sakura Nursing',
   },
   sendCode: 'Email me a code',
   signIn: {
@@ -97,7 +97,7 @@ export const auth: typeof source = {
       'Signing in needs a connection. Try again when you have a signal. Your unsent records and drafts are still on this phone.',
   },
   crash: {
-    title: 'This screen could not be shown',
+    title: 'Something went wrong',
     message: 'Your drafts and unsent records are still on this phone.',
     restart: 'Restart the app',
   },

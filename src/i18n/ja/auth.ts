@@ -24,7 +24,7 @@ export const auth = {
     displayName: '氏名',
     displayNamePlaceholder: '例：佐藤 美咲',
     agencyName: 'ステーション名',
-    agencyNamePlaceholder: '例：さくら訪問看護ステーション',
+    agencyNamePlaceholder: '例：さくら訪問看護',
   },
   sendCode: '確認コードを受け取る',
   signIn: {
@@ -52,7 +52,7 @@ export const auth = {
   verification: {
     title: '確認コードの入力',
     heading: 'メールをご確認ください',
-    instruction: '次のアドレスに届いた{{length}}桁の数字を入力してください。',
+    instruction: '{{length}}桁の確認コードを送りました',
     code: '確認コード',
     incomplete: '{{length}}桁の数字を入力してください',
     submit: '確認する',
@@ -61,13 +61,13 @@ export const auth = {
     help: '届かないときは、迷惑メールとアドレスをご確認ください。時間がたったときや何度も間違えたときは、再送してください。',
   },
   unknownAccount: {
-    title: '事業所に追加を依頼してください',
+    title: '事業所に追加を\n依頼してください',
     message:
       'このアカウントは、まだどのステーションにも所属していません。管理者が招待すると、メールで招待コードが届きます。',
     code: '招待コード',
     codeHint: '招待メールと同じアドレスのアカウントで使えます',
     codeLength: '英数字{{length}}文字のコードを入力してください',
-    submit: 'ステーションに参加する',
+    submit: '参加する',
   },
   deactivated: {
     title: 'アカウントが停止されました',
@@ -95,7 +95,7 @@ export const auth = {
       'サインインには通信が必要です。電波の届く場所でお試しください。未送信の記録と下書きは、この端末に残っています。',
   },
   crash: {
-    title: '画面を表示できませんでした',
+    title: '問題が起きました',
     message: '下書きと送信待ちの記録は、この端末に残っています。',
     restart: 'アプリを再起動',
   },

@@ -15,7 +15,7 @@ export const settings = {
     feeRevision: '報酬改定',
     feeRevisionValue: '{{year}}年度改定',
     flagsIntroduction:
-      '届出済みの体制を選ぶと、その加算を算定できるようになります。提出済みの記録は変わりません。',
+      '届出済みの体制を選ぶと、加算を算定できます。提出済みの記録は変わりません。',
     section: {
       medical: '医療保険の届出',
       longTermCare: '介護保険の届出',
@@ -68,7 +68,7 @@ export const settings = {
     removeFilter: '{{label}}の絞り込みを解除',
     clearFilters: '絞り込みを解除',
     emptyTitle: '該当する履歴はありません',
-    emptyMessage: '職員、利用者、期間の条件を変えてお試しください。',
+    emptyMessage: '条件を変えてお試しください。',
     patientName: '{{name}}さん',
     patientCount: '利用者{{value}}人',
     action: {

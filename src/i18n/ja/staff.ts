@@ -15,7 +15,7 @@ export const staff = {
   invitationPending:
     '本人がアカウントを作成し、招待コードを入力すると参加できます。',
   resendInvitation: '招待メールを再送する',
-  inactiveNotice: 'この職員は停止中です。アプリを利用できません。',
+  inactiveNotice: '停止中のため、アプリを利用できません',
   deactivate: {
     action: '利用を停止する',
     title: '{{name}}さんの利用を停止しますか？',

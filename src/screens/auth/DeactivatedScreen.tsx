@@ -24,12 +24,14 @@ export function DeactivatedScreen({
       icon={UserX}
       title={t('auth.deactivated.title')}
       message={t('auth.deactivated.message')}
+      notice={
+        hasUnsentWork && (
+          <Banner
+            message={t('auth.deactivated.unsentWork', { value: unsentCount })}
+          />
+        )
+      }
     >
-      {hasUnsentWork && (
-        <Banner
-          message={t('auth.deactivated.unsentWork', { value: unsentCount })}
-        />
-      )}
       <Button
         label={t('auth.signOut')}
         onPress={hasUnsentWork ? () => setIsConfirming(true) : signOut}

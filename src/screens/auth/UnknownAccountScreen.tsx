@@ -1,13 +1,12 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import {
   INVITATION_CODE_LENGTH,
   normalizeInvitationCode,
@@ -17,7 +16,6 @@ import { useSession } from '../../queries/session';
 
 export function UnknownAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { mutateAsync: acceptInvitation } = useAcceptInvitation();
   const { signOut } = useSession();
 
@@ -29,7 +27,19 @@ export function UnknownAccountScreen(): ReactElement {
 
   return (
     <FormScreen
-      header={<View style={{ height: insets.top }} />}
+      header={
+        <ScreenHeader
+          title={t('common.appName')}
+          trailing={
+            <Button
+              compact
+              label={t('auth.signOut')}
+              variant="secondary"
+              onPress={signOut}
+            />
+          }
+        />
+      }
       initialValues={{ code: '' }}
       guardsLeaving={false}
       submitLabel={t('auth.unknownAccount.submit')}
@@ -53,12 +63,6 @@ export function UnknownAccountScreen(): ReactElement {
           autoCorrect={false}
         />
       </Card>
-      <Button
-        compact
-        label={t('auth.signOut')}
-        variant="link"
-        onPress={signOut}
-      />
     </FormScreen>
   );
 }

@@ -39,17 +39,19 @@ export function LockScreen({ canUnlock, onUnlock }: Props): ReactElement {
           ? t('auth.lock.message', { minutes: LOCK_TIMEOUT_MINUTES })
           : t('auth.lock.unavailable')
       }
+      notice={
+        error && (
+          <Banner
+            tone="danger"
+            message={
+              error instanceof UnreachableError
+                ? t('auth.lock.offline')
+                : describeError(error)
+            }
+          />
+        )
+      }
     >
-      {error && (
-        <Banner
-          tone="danger"
-          message={
-            error instanceof UnreachableError
-              ? t('auth.lock.offline')
-              : describeError(error)
-          }
-        />
-      )}
       {canUnlock && <Button label={t('auth.lock.unlock')} onPress={onUnlock} />}
       <Button
         label={t('auth.lock.signIn')}

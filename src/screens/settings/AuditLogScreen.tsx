@@ -19,6 +19,7 @@ import type { MainScreenProps } from '../../navigation/routes';
 import { useAuditEvents, type AuditFilter } from '../../queries/audit';
 import { useStaffName } from '../../queries/staff';
 import { spacing } from '../../theme';
+import { AuditActionIcon } from './AuditActionIcon';
 import { AuditFilterBar } from './AuditFilterBar';
 import { describeAuditEvent } from './describeAuditEvent';
 
@@ -38,6 +39,7 @@ function AuditEventRow({ event, newerEvent }: RowProps): ReactElement {
       {startsDate && <SectionTitle title={formatFullDate(date)} />}
       <Card testID="audit-event" style={styles.card}>
         <ListRowContent
+          leading={<AuditActionIcon action={event.action} />}
           title={describeAuditEvent(event, getStaffName)}
           subtitle={getStaffName(event.staffId)}
           trailing={

@@ -39,9 +39,13 @@ function DeviceRow({ session }: { session: Session }): ReactElement {
       <ListRow
         leading={<Icon source={Smartphone} />}
         title={deviceName}
-        subtitle={t('settings.devices.lastUsed', {
-          time: formatDateTime(session.lastUsedAt),
-        })}
+        subtitle={
+          session.current
+            ? undefined
+            : t('settings.devices.lastUsed', {
+                time: formatDateTime(session.lastUsedAt),
+              })
+        }
         trailing={
           session.current && (
             <Badge tone="success" label={t('settings.devices.current')} />

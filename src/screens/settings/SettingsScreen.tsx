@@ -30,15 +30,10 @@ function ProfileCard(): ReactElement {
       <View style={styles.profileText}>
         <Typography variant="heading">{displayName}</Typography>
         <Typography variant="caption" color="textMuted">
-          {joinParts(
-            agency.name,
-            role === 'admin'
-              ? t('common.role.admin')
-              : t(`common.profession.${profession}`),
-          )}
+          {joinParts(agency.name, t(`common.role.${role}`))}
         </Typography>
         <Typography variant="caption" color="textMuted" numberOfLines={1}>
-          {email}
+          {joinParts(t(`common.profession.${profession}`), email)}
         </Typography>
       </View>
     </Card>

@@ -1,0 +1,89 @@
+import { signIn } from '../../dev/client/accounts';
+import {
+  getButton,
+  getTab,
+  openSetting,
+  setNurseActive,
+} from '../support/accountActions';
+import { createEmail } from '../support/station';
+import { defineScreenshots } from './capture';
+
+const LONG_NAME = 'マリア・クリスティーナ・デ・ロス・サントス・勅使河原 美智子';
+
+defineScreenshots('settings', async context => {
+  const { backend, station, openDevice, capture, t } = context;
+  await signIn(backend, station.admin.profile.email);
+  await station.addStaff(LONG_NAME);
+  const patient = await station.createPatient();
+  await station.submitRecord(await station.createVisit(patient));
+  const { page, setOnline } = await openDevice(station.admin);
+  const settingsTab = t('common.tabs.Settings');
+  const open = key => openSetting(page, t(key), settingsTab);
+  const press = key => getButton(page, t(key)).click();
+
+  await getTab(page, settingsTab).click();
+  await capture(page, 'settings-admin');
+  await open('settings.language.title');
+  await capture(page, 'settings-language');
+  await press('common.close');
+
+  await open('settings.agency.title');
+  await capture(page, 'agency-form');
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  await capture(page, 'agency-form-end');
+  await press('common.back');
+
+  await open('settings.devices.title');
+  await capture(page, 'devices');
+  await getButton(page, /^iPhone/)
+    .last()
+    .click();
+  await capture(page, 'devices-confirmation');
+  await press('common.cancel');
+  await press('common.back');
+
+  await open('settings.audit.title');
+  await capture(page, 'audit-log');
+  await press('settings.audit.staff');
+  await capture(page, 'audit-log-staff');
+  await page.getByRole('radio', { name: LONG_NAME }).click();
+  await press('settings.audit.patient');
+  await getButton(page, /山田 花子/).click();
+  await capture(page, 'audit-log-empty');
+  await setOnline(false);
+  await press('settings.audit.clearFilters');
+  await capture(page, 'audit-log-offline');
+
+  const { page: nursePage } = await openDevice(station.nurse);
+  await getTab(nursePage, settingsTab).click();
+  await capture(nursePage, 'settings-nurse');
+});
+
+defineScreenshots('staff', async ({ station, openDevice, capture, t }) => {
+  await station.addStaff('田中 健太', { profession: 'therapist' });
+  await station.addStaff(LONG_NAME, { profession: 'assistantNurse' });
+  await station.admin.api.POST('/staff', {
+    body: {
+      email: `kimura.${createEmail().slice(-15)}`,
+      displayName: '木村 優',
+      role: 'nurse',
+    },
+  });
+  await setNurseActive(station, false);
+  const { page } = await openDevice(station.admin);
+  const press = key => getButton(page, t(key)).click();
+  await openSetting(page, t('staff.title'), t('common.tabs.Settings'));
+  await capture(page, 'staff-list');
+
+  await press('staff.invite');
+  await capture(page, 'staff-invitation');
+  await press('common.back');
+  await getButton(page, /木村 優/).click();
+  await capture(page, 'staff-invited');
+  await press('staff.deactivate.action');
+  await capture(page, 'staff-deactivation');
+  await press('common.cancel');
+  await press('common.back');
+  await getButton(page, /佐藤 美咲/).click();
+  await capture(page, 'staff-inactive');
+});
