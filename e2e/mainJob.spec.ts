@@ -73,7 +73,7 @@ test('a new agency gets its first record from a nurse to the admin, through the 
     await submitCredentials(nurse, nurseEmail);
     await enterMailedCode(nurse, backend, nurseEmail);
     await getField(nurse, '招待コード').fill(invitationCode);
-    await getButton(nurse, 'ステーションに参加する').click();
+    await getButton(nurse, '参加する').click();
   });
 
   await test.step('the nurse submits the record', async () => {
