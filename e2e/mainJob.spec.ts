@@ -59,7 +59,7 @@ test('a new agency gets its first record from a nurse to the admin, through the 
   await test.step('the admin gives the nurse a visit today', async () => {
     await getTab(admin, 'ホーム').click();
     await getButton(admin, /^最初の訪問を入れる/).click();
-    await getButton(admin, '利用者').click();
+    await getButton(admin, /利用者を選ぶ/).click();
     await getButton(admin, /山田 花子/).click();
     await getButton(admin, /^担当者/).click();
     await admin.getByRole('dialog').getByText('佐藤 美咲').click();

@@ -26,7 +26,7 @@ export function PickerField({
   return (
     <FieldFrame {...frame}>
       <Touchable
-        aria-label={joinParts(frame.label, value)}
+        aria-label={joinParts(frame.label, value ?? placeholder)}
         disabled={disabled}
         onPress={() => onPress()}
         style={[
