@@ -85,6 +85,7 @@ func (c *Client) Send(t testing.TB, method, path string, body any, options ...Re
 	require.NoError(t, received.Body.Close())
 
 	response := Response{StatusCode: received.StatusCode, Header: received.Header, Body: responseBody}
+	require.Equal(t, "no-store", response.Header.Get("Cache-Control"), "%s %s: %s", method, path, response.Body)
 	requireConformance(t, request, response)
 	return response
 }

@@ -67,19 +67,13 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		},
 		Clock:   newClock(),
 		Mailbox: mailbox,
-		Log:     &Log{},
 	}
 	pool, err := database.NewPool(template.Settings.DatabaseURL, 1)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, pool.Close()) })
 	template.DB, err = database.Open(pool)
 	require.NoError(t, err)
-	t.Cleanup(func() {
-		deleteTaskQueue(t, template.DB)
-		if t.Failed() {
-			t.Logf("server log:\n%s", template.Log)
-		}
-	})
+	t.Cleanup(func() { deleteTaskQueue(t, template.DB) })
 	return template.StartInstance(t, options...)
 }
 
@@ -87,6 +81,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 func (s *Server) StartInstance(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	instance := *s
+	instance.Log = &Log{}
 	for _, option := range options {
 		option(&instance.Settings)
 	}
@@ -105,7 +100,12 @@ func (s *Server) StartInstance(t testing.TB, options ...Option) *Server {
 		cancel()
 		assert.NoError(t, <-runResult)
 	})
-	t.Cleanup(instance.Stop)
+	t.Cleanup(func() {
+		instance.Stop()
+		if t.Failed() {
+			t.Logf("log of %s:\n%s", instance.URL, instance.Log)
+		}
+	})
 
 	RequireStatus(t, instance.NewClient("").Get(t, "/health"), http.StatusOK)
 	return &instance

@@ -48,6 +48,7 @@ func Run(ctx context.Context, listener net.Listener, settings config.Config, clo
 		return err
 	}
 	dependencies.Stopping = ctx.Done()
+	context.AfterFunc(ctx, func() { logger.Info("shutting down") })
 	stopBackgroundWork, err := startBackgroundWork(context.WithoutCancel(ctx), dependencies)
 	if err != nil {
 		return err

@@ -66,6 +66,7 @@ func (h *Hub) Run(ctx context.Context) {
 		switch message := received.(type) {
 		case *redis.Subscription:
 			h.resyncSubscribers()
+			h.logger.Info("subscribed to events", "pattern", message.Channel)
 		case *redis.Message:
 			h.dispatchMessage(message)
 		}

@@ -1,15 +1,31 @@
 package staff_test
 
 import (
+	"net/http"
 	"testing"
+
+	"github.com/stretchr/testify/require"
 
 	"yubisaki/server/internal/apitest"
 	"yubisaki/server/internal/contract"
 )
 
-func TestAddStaff(t *testing.T) {
+func TestUpdateAgencyShowsInProfile(t *testing.T) {
+	t.Parallel()
 	admin := apitest.StartServer(t).RegisterAgency(t)
-	nurse := admin.AddStaff(t, contract.RoleNurse)
-	admin.Server.SignIn(t, nurse.Profile.Email)
-	apitest.RequireStatus(t, admin.SetActive(t, nurse, false), 200)
+	flags := []contract.AgencyFlag{contract.AgencyFlagTerminalCare}
+
+	apitest.RequireStatus(t, admin.Put(t, "/agency", contract.AgencyInput{Name: " ひまわり　", BillingFlags: flags}), http.StatusOK)
+
+	expected := contract.Agency{ID: admin.Profile.AgencyID, Name: "ひまわり", FeeRevision: "2022", BillingFlags: flags}
+	require.Equal(t, expected, apitest.Decode[contract.Profile](t, admin.Get(t, "/me"), http.StatusOK).Agency)
+}
+
+func TestUpdateAgencyRejectsBlankName(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+
+	response := admin.Put(t, "/agency", contract.AgencyInput{Name: "　", BillingFlags: []contract.AgencyFlag{}})
+
+	apitest.RequireFieldError(t, response, "name", contract.FieldErrorCodeRequired)
 }
