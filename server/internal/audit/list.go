@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"yubisaki/server/internal/calendar"
+	"yubisaki/server/internal/collection"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/identity"
@@ -77,11 +78,7 @@ func List(db *gorm.DB, caller identity.Caller, params contract.ListAuditEventsPa
 		return contract.AuditEventList{}, fmt.Errorf("list audit events agency_id=%s: %w", caller.AgencyID, err)
 	}
 	rows, nextCursor, err := paging.Trim(page, rows, listedEvent.getSortKey)
-	items := make([]contract.AuditEvent, len(rows))
-	for index, row := range rows {
-		items[index] = row.toContract()
-	}
-	return contract.AuditEventList{Items: items, NextCursor: nextCursor}, err
+	return contract.AuditEventList{Items: collection.Map(rows, listedEvent.toContract), NextCursor: nextCursor}, err
 }
 
 func filterEvents(query *gorm.DB, params contract.ListAuditEventsParams) *gorm.DB {

@@ -1,16 +1,13 @@
 package photo
 
 import (
-	"errors"
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/audit"
 	"yubisaki/server/internal/contract"
+	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/identity"
 	"yubisaki/server/internal/operation"
 )
@@ -39,21 +36,17 @@ func (r parentRecord) reportChange(tx *operation.Transaction, action contract.Au
 
 // findVisibleRecord hides a draft from everyone but its author and admins.
 func findVisibleRecord(db *gorm.DB, caller identity.Caller, id uuid.UUID) (parentRecord, error) {
-	var parent parentRecord
-	err := db.Table("records").Select("id, patient_id, author_id, status, voided_at IS NOT NULL AS is_voided").
-		Where("agency_id = ? AND id = ?", caller.AgencyID, id).Take(&parent).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) || (parent.Status == contract.RecordStatusDraft && !parent.isEditableBy(caller)) {
+	query := db.Table("records").Select("id, patient_id, author_id, status, voided_at IS NOT NULL AS is_voided").Where("agency_id = ?", caller.AgencyID)
+	parent, err := database.TakeByID[parentRecord](query, "record", id)
+	if parent.Status == contract.RecordStatusDraft && !parent.isEditableBy(caller) {
 		return parentRecord{}, apperror.NotFound("record", id)
 	}
-	if err != nil {
-		return parentRecord{}, fmt.Errorf("find record id=%s: %w", id, err)
-	}
-	return parent, nil
+	return parent, err
 }
 
 // lockEditableRecord admits the author and admins, and holds off a concurrent void or confirmation.
 func lockEditableRecord(tx *operation.Transaction, id uuid.UUID) (parentRecord, error) {
-	parent, err := findVisibleRecord(tx.DB.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), tx.Caller, id)
+	parent, err := findVisibleRecord(tx.DB.Clauses(database.LockForUpdate), tx.Caller, id)
 	switch {
 	case err != nil:
 		return parentRecord{}, err

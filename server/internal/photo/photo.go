@@ -2,14 +2,12 @@
 package photo
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
@@ -50,15 +48,7 @@ func selectPhotos(scope *operation.Scope) *gorm.DB {
 }
 
 func findPhoto(scope *operation.Scope, id uuid.UUID) (photo, error) {
-	var stored photo
-	err := selectPhotos(scope).Where("id = ?", id).Take(&stored).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return photo{}, apperror.NotFound("photo", id)
-	}
-	if err != nil {
-		return photo{}, fmt.Errorf("find photo id=%s: %w", id, err)
-	}
-	return stored, nil
+	return database.TakeByID[photo](selectPhotos(scope), "photo", id)
 }
 
 // ListByRecord returns, in one query, the photos of each record in the order they were taken.

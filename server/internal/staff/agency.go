@@ -107,9 +107,5 @@ func GetProfile(scope *operation.Scope) (contract.Profile, error) {
 }
 
 func findAgency(db *gorm.DB, id uuid.UUID) (agency, error) {
-	var stored agency
-	if err := db.Where("id = ?", id).Take(&stored).Error; err != nil {
-		return agency{}, fmt.Errorf("find agency id=%s: %w", id, err)
-	}
-	return stored, nil
+	return database.TakeByID[agency](db, "agency", id)
 }

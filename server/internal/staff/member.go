@@ -2,16 +2,15 @@
 package staff
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/audit"
+	"yubisaki/server/internal/collection"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
@@ -59,11 +58,7 @@ func List(scope *operation.Scope) (contract.StaffList, error) {
 	if err := scope.DB.Where("agency_id = ?", scope.Caller.AgencyID).Order("created_at, id").Find(&members).Error; err != nil {
 		return contract.StaffList{}, fmt.Errorf("list staff agency_id=%s: %w", scope.Caller.AgencyID, err)
 	}
-	items := make([]contract.Staff, len(members))
-	for index, stored := range members {
-		items[index] = stored.toContract()
-	}
-	return contract.StaffList{Items: items}, nil
+	return contract.StaffList{Items: collection.Map(members, member.toContract)}, nil
 }
 
 // Update edits, deactivates or reactivates a member.
@@ -75,7 +70,7 @@ func Update(tx *operation.Transaction, id uuid.UUID, input contract.StaffUpdate)
 		return contract.Staff{}, apperror.InvalidField("displayName", contract.FieldErrorCodeRequired)
 	}
 	// The agency's row serializes staff changes, so two admins cannot demote each other at once.
-	if _, err := findAgency(tx.DB.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), tx.Caller.AgencyID); err != nil {
+	if _, err := findAgency(tx.DB.Clauses(database.LockForUpdate), tx.Caller.AgencyID); err != nil {
 		return contract.Staff{}, err
 	}
 	stored, err := findMember(tx.DB, tx.Caller.AgencyID, id)
@@ -124,15 +119,7 @@ func requireRemainingAdmin(tx *operation.Transaction, input contract.StaffUpdate
 }
 
 func findMember(db *gorm.DB, agencyID, id uuid.UUID) (member, error) {
-	var stored member
-	err := db.Where("agency_id = ? AND id = ?", agencyID, id).Take(&stored).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return member{}, apperror.NotFound("staff", id)
-	}
-	if err != nil {
-		return member{}, fmt.Errorf("find staff id=%s: %w", id, err)
-	}
-	return stored, nil
+	return database.TakeByID[member](db.Where("agency_id = ?", agencyID), "staff", id)
 }
 
 func insertMember(db *gorm.DB, created member) error {

@@ -2,16 +2,14 @@
 package template
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/audit"
+	"yubisaki/server/internal/collection"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
@@ -47,11 +45,7 @@ func List(scope *operation.Scope) (contract.TemplateList, error) {
 	if err := scope.DB.Where("agency_id = ?", scope.Caller.AgencyID).Order("created_at, id").Find(&templates).Error; err != nil {
 		return contract.TemplateList{}, fmt.Errorf("list templates agency_id=%s: %w", scope.Caller.AgencyID, err)
 	}
-	items := make([]contract.Template, len(templates))
-	for index, stored := range templates {
-		items[index] = stored.toContract()
-	}
-	return contract.TemplateList{Items: items}, nil
+	return contract.TemplateList{Items: collection.Map(templates, template.toContract)}, nil
 }
 
 // Create adds a template.
@@ -78,13 +72,11 @@ func Create(tx *operation.Transaction, input contract.TemplateInput) (contract.T
 // Update replaces a template's content, unless input.Version is stale.
 func Update(tx *operation.Transaction, id uuid.UUID, input contract.TemplateInput) (contract.Template, error) {
 	stored, err := lockForAdmin(tx, id)
-	switch {
-	case err != nil:
+	if err != nil {
 		return contract.Template{}, err
-	case input.Version == nil:
-		return contract.Template{}, apperror.InvalidField("version", contract.FieldErrorCodeRequired)
-	case *input.Version != stored.Version:
-		return contract.Template{}, apperror.StaleVersion(stored.toContract())
+	}
+	if err := operation.CheckVersion(input.Version, stored.Version, stored.toContract()); err != nil {
+		return contract.Template{}, err
 	}
 	if err := stored.applyInput(input); err != nil {
 		return contract.Template{}, err
@@ -117,16 +109,7 @@ func lockForAdmin(tx *operation.Transaction, id uuid.UUID) (template, error) {
 	if err := tx.Caller.RequireAdmin(); err != nil {
 		return template{}, err
 	}
-	var stored template
-	err := tx.DB.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
-		Where("agency_id = ? AND id = ?", tx.Caller.AgencyID, id).Take(&stored).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return template{}, apperror.NotFound("template", id)
-	}
-	if err != nil {
-		return template{}, fmt.Errorf("find template id=%s: %w", id, err)
-	}
-	return stored, nil
+	return database.TakeByID[template](tx.DB.Clauses(database.LockForUpdate).Where("agency_id = ?", tx.Caller.AgencyID), "template", id)
 }
 
 func reportChange(tx *operation.Transaction, action contract.AuditAction, id uuid.UUID) {
