@@ -144,6 +144,13 @@ func (c *Client) VoidRecord(t testing.TB, id uuid.UUID) contract.VisitRecord {
 	return Decode[contract.VisitRecord](t, response, http.StatusOK)
 }
 
+// DecodeCurrentResource requires a 409 response and returns the resource that it carries.
+func DecodeCurrentResource[Resource any](t testing.TB, response Response) Resource {
+	t.Helper()
+	RequireError(t, response, http.StatusConflict, contract.ErrorCodeStaleVersion)
+	return Decode[struct{ CurrentResource Resource }](t, response, http.StatusConflict).CurrentResource
+}
+
 func applyEdits[Input any](input Input, edits []func(*Input)) Input {
 	for _, edit := range edits {
 		edit(&input)
