@@ -1,0 +1,150 @@
+package record_test
+
+import (
+	"fmt"
+	"net/http"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"yubisaki/server/internal/apitest"
+	"yubisaki/server/internal/collection"
+	"yubisaki/server/internal/contract"
+)
+
+func listPatientRecords(t *testing.T, client *apitest.Client, patientID uuid.UUID, query string) contract.RecordList {
+	t.Helper()
+	return listRecords(t, client, "/patients/"+patientID.String()+"/records?"+query)
+}
+
+func listReadings(t *testing.T, station apitest.Station, query string) []contract.VitalReading {
+	t.Helper()
+	response := station.Admin.Get(t, "/patients/"+station.Patient.ID.String()+"/vitals?"+query)
+	return apitest.Decode[contract.VitalReadingList](t, response, http.StatusOK).Items
+}
+
+func TestDraftIsVisibleToAuthorAndAdmin(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	expected := station.Nurse.SubmitRecord(t, station.Visit.ID, apitest.AsDraft)
+
+	require.Equal(t, expected, station.Nurse.GetRecord(t, expected.ID))
+	require.Equal(t, expected, station.Admin.GetRecord(t, expected.ID))
+}
+
+func TestAnotherNurseCannotSeeDraft(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	draft := station.Nurse.SubmitRecord(t, station.Visit.ID, apitest.AsDraft)
+	colleague := station.Admin.AddStaff(t, contract.RoleNurse)
+
+	apitest.RequireStatus(t, colleague.Get(t, "/records/"+draft.ID.String()), http.StatusNotFound)
+	apitest.RequireStatus(t, colleague.Get(t, "/records/"+draft.ID.String()+"/revisions"), http.StatusNotFound)
+	apitest.RequireStatus(t, colleague.UpdateRecord(t, draft), http.StatusNotFound)
+	require.Empty(t, listVisitRecords(t, colleague, station.Visit.ID))
+	require.Empty(t, listPatientRecords(t, colleague, station.Patient.ID, "").Items)
+}
+
+func TestPatientRecordsPageNewestFirst(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	recordOnDay := func(day int) contract.VisitRecord {
+		return station.Nurse.RecordVisitAt(t, station.Patient.ID, apitest.NewInstant(time.February, day, 0, 0))
+	}
+	second, third, first := recordOnDay(2), recordOnDay(3), recordOnDay(1)
+	station.Nurse.RecordVisitAt(t, station.Patient.ID, apitest.NewInstant(time.January, 31, 23, 59))
+
+	firstPage := listPatientRecords(t, station.Nurse, station.Patient.ID, "from=2027-02-01&limit=2")
+	secondPage := listPatientRecords(t, station.Nurse, station.Patient.ID, "from=2027-02-01&limit=2&cursor="+*firstPage.NextCursor)
+
+	require.Equal(t, []contract.VisitRecord{third, second, first}, slices.Concat(firstPage.Items, secondPage.Items))
+}
+
+func TestRecordListsItsPhotos(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	record := station.Nurse.SubmitRecord(t, station.Visit.ID)
+
+	expected := []contract.Photo{station.Nurse.AttachPhoto(t, record.ID)}
+
+	require.Equal(t, expected, listPatientRecords(t, station.Admin, station.Patient.ID, "").Items[0].Photos)
+	require.Equal(t, expected, updateRecord(t, station.Nurse, record).Photos)
+}
+
+func TestVitalsCoverTokyoDatesEndingToday(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	recordAt := func(day, hour, minute int) contract.VitalReading {
+		start, vitals := apitest.NewInstant(time.February, day, hour, minute), contract.Vitals{TempC: new(37.8)}
+		record := station.Nurse.RecordVisitAt(t, station.Patient.ID, start, func(input *contract.RecordInput) { input.Vitals = &vitals })
+		return contract.VitalReading{RecordID: record.ID, StartedAt: start, Vitals: vitals}
+	}
+	recordAt(8, 23, 59)
+	expected := []contract.VitalReading{recordAt(10, 23, 59), recordAt(9, 0, 0)}
+	recordAt(11, 0, 0)
+
+	require.Equal(t, expected, listReadings(t, station, "days=2"))
+}
+
+func TestVitalsOmitDraftsAndVoidedRecords(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	station.Admin.SubmitRecord(t, station.Visit.ID, apitest.AsDraft)
+	station.Admin.VoidRecord(t, station.Nurse.SubmitRecord(t, station.Visit.ID).ID)
+
+	require.Empty(t, listReadings(t, station, ""))
+}
+
+func TestAnotherAgencyCannotReadClinicalData(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	recordPath := "/records/" + station.Nurse.SubmitRecord(t, station.Visit.ID).ID.String()
+	patientPath, visitPath := "/patients/"+station.Patient.ID.String(), "/visits/"+station.Visit.ID.String()
+	outsider := station.Server.RegisterAgency(t)
+
+	for _, path := range []string{
+		patientPath, patientPath + "/records", patientPath + "/vitals", patientPath + "/billing-history?month=2027-02",
+		visitPath, visitPath + "/records", recordPath, recordPath + "/revisions",
+	} {
+		require.Equal(t, http.StatusNotFound, outsider.Get(t, path).StatusCode, path)
+	}
+}
+
+func TestEveryReadOfPatientDataIsAudited(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	recordPath := "/records/" + station.Nurse.SubmitRecord(t, station.Visit.ID).ID.String()
+	patientID := station.Patient.ID.String()
+	patientPath, visitPath := "/patients/"+patientID, "/visits/"+station.Visit.ID.String()
+
+	for path, expected := range map[string]string{
+		"/patients":              "list patient",
+		patientPath:              "read patient",
+		patientPath + "/records": "list record",
+		patientPath + "/vitals":  "list record",
+		patientPath + "/billing-history?month=2027-02": "read billing",
+		"/visits":                            "list visit",
+		visitPath:                            "read visit",
+		visitPath + "/records":               "list record",
+		recordPath:                           "read record",
+		recordPath + "/revisions":            "read record",
+		"/records?month=2027-02":             "list billing",
+		"/exports/billing.csv?month=2027-02": "export billing",
+		"/exports/records.pdf?from=2027-02-01&to=2027-02-28&patient=" + patientID: "export record",
+	} {
+		t.Run(path, func(t *testing.T) {
+			reader := station.Admin.AddStaff(t, contract.RoleAdmin)
+
+			apitest.RequireStatus(t, reader.Get(t, path), http.StatusOK)
+
+			response := station.Admin.Get(t, "/audit-events?patient="+patientID+"&staff="+reader.Profile.ID.String())
+			actual := collection.Map(apitest.Decode[contract.AuditEventList](t, response, http.StatusOK).Items, func(event contract.AuditEvent) string {
+				return fmt.Sprintf("%s %s", event.Action, event.ResourceType)
+			})
+			require.Equal(t, []string{expected}, actual)
+		})
+	}
+}
