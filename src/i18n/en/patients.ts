@@ -99,7 +99,7 @@ export const patients: typeof source = {
   trend: {
     title: 'Vital trends',
     period: 'Period',
-    days: '{{days}} days',
+    days: '{{days}} d',
     measureLabel: 'Measure',
     measure: {
       temperature: 'Temp',

@@ -1,7 +1,7 @@
 export const patients = {
   age: '{{age}}歳',
   number: 'No. {{patientNo}}',
-  bornOn: '{{date}}生',
+  bornOn: '{{eraDate}}生',
   allergyLabel: 'アレルギー：{{allergies}}',
   handover: '申し送り：{{note}}',
   todayAt: '今日 {{time}}',

@@ -15,6 +15,7 @@ import type { MainScreenProps } from '../../navigation/routes';
 import { usePatient } from '../../queries/patients';
 import { useRecentRecords } from '../../queries/records';
 import { BasicInfoCard } from './detail/BasicInfoCard';
+import { ContactsCard } from './detail/ContactsCard';
 import { NewRecordSheet } from './detail/NewRecordSheet';
 import { SummaryCard } from './detail/SummaryCard';
 import { UpcomingVisits } from './detail/UpcomingVisits';
@@ -72,10 +73,12 @@ export function PatientDetailScreen({
         )}
         <SectionTitle title={t('patients.detail.basicInfo')} />
         <BasicInfoCard patient={patient} />
+        <SectionTitle title={t('patients.form.contact')} />
+        <ContactsCard patient={patient} />
         <UpcomingVisits patientId={patientId} />
       </ScreenBody>
       <ScreenFooter>
-        <ButtonRow>
+        <ButtonRow weights={[9, 10]}>
           <Button
             label={t('records.list.title')}
             variant="secondary"

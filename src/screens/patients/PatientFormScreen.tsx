@@ -70,9 +70,11 @@ function PatientForm({ navigation, patient }: PatientFormProps): ReactElement {
 
   async function finishEditing(saved: Patient): Promise<void> {
     showToast(t('common.saved'));
-    const hasLeftCare =
-      saved.status !== 'active' && saved.status !== original?.status;
-    if (hasLeftCare && saved.nextVisitStart !== null) {
+    if (
+      original &&
+      saved.status !== 'active' &&
+      saved.status !== original.status
+    ) {
       await offerCancellation(saved);
     }
     navigation.popTo('PatientDetail', { patientId: saved.id });

@@ -1,13 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
-import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { RowsCard } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
 import { StaleDataBanner } from '../../components/QueryState';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
@@ -20,9 +16,9 @@ import { usePatient } from '../../queries/patients';
 import { useRecord } from '../../queries/records';
 import { useProfile } from '../../queries/session';
 import { useStaffName } from '../../queries/staff';
+import { RecordActions } from './RecordActions';
 import { RecordSections } from './RecordSections';
 import { RecordStatusBadge } from './RecordStatusBadge';
-import { VoidRecordSheet } from './VoidRecordSheet';
 
 export function RecordDetailScreen({
   navigation,
@@ -34,7 +30,6 @@ export function RecordDetailScreen({
   const getStaffName = useStaffName();
   const { data: patient } = usePatient(patientId);
   const query = useRecord(patientId, recordId);
-  const [isVoiding, setIsVoiding] = useState(false);
   const record = query.data;
 
   if (!record) {
@@ -64,26 +59,7 @@ export function RecordDetailScreen({
           />
         )}
         <RecordSections record={record} />
-        <RowsCard>
-          <ListRow
-            leading={<Icon source={History} />}
-            title={t('records.revisions.title')}
-            subtitle={t('records.detail.lastSaved', {
-              name: getStaffName(record.editorId),
-              time: formatDateTime(record.updatedAt),
-            })}
-            onPress={() => navigation.navigate('RecordRevisions', { recordId })}
-          />
-          {profile.role === 'admin' && !voiding && (
-            <ListRow
-              leading={<Icon source={Ban} color="danger" />}
-              title={t('records.voiding.action')}
-              titleColor="danger"
-              hidesChevron
-              onPress={() => setIsVoiding(true)}
-            />
-          )}
-        </RowsCard>
+        <RecordActions record={record} />
       </ScreenBody>
       <ScreenFooter>
         {restriction ? (
@@ -104,9 +80,6 @@ export function RecordDetailScreen({
           />
         )}
       </ScreenFooter>
-      {isVoiding && (
-        <VoidRecordSheet record={record} onClose={() => setIsVoiding(false)} />
-      )}
     </Screen>
   );
 }

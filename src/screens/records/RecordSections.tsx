@@ -41,9 +41,11 @@ function VisitCard({ record }: { record: VisitRecord }): ReactElement {
         )}
       </InfoRow>
       <InfoRow label={t('records.detail.author')}>
-        {joinParts(
-          getStaffName(record.authorId),
-          billingFacts && t(`common.profession.${billingFacts.profession}`),
+        <Typography variant="label">{getStaffName(record.authorId)}</Typography>
+        {billingFacts && (
+          <Typography variant="caption" color="textMuted">
+            {t(`common.profession.${billingFacts.profession}`)}
+          </Typography>
         )}
       </InfoRow>
     </RowsCard>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../../api/schema.generated';
 import { RowsCard } from '../../../components/Card';
 import type { PatientFieldName } from '../../../domain/patientEdit';
-import { findPhoneNumbers } from '../../../domain/phone';
 import { useToday } from '../../../hooks/useNow';
 import { useStaffName } from '../../../queries/staff';
 import { formatPatientField, formatPeriod } from '../patientText';
@@ -40,16 +39,6 @@ export function BasicInfoCard({ patient }: { patient: Patient }): ReactElement {
         />
       )}
       <DetailRow {...getRowProps('address')} />
-      <DetailRow {...getRowProps('phone')} phoneNumbers={[patient.phone]} />
-      <DetailRow
-        {...getRowProps('emergencyContact')}
-        phoneNumbers={findPhoneNumbers(patient.emergencyContact)}
-      />
-      <DetailRow
-        label={t('patients.field.doctorName')}
-        text={`${patient.doctorName}\n${patient.doctorPhone}`.trim()}
-        phoneNumbers={[patient.doctorPhone]}
-      />
       <DetailRow {...getRowProps('birthDate')} />
       <DetailRow {...getRowProps('assignedStaffIds')} />
       {patient.billingFlags.length > 0 && (

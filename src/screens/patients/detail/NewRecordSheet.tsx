@@ -5,8 +5,8 @@ import { ENUM_VALUES } from '../../../api/constraints.generated';
 import type { Patient, VisitType } from '../../../api/schema.generated';
 import { Button } from '../../../components/Button';
 import { RowsCard } from '../../../components/Card';
-import { ChipGroup } from '../../../components/Chip';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { showErrorToast } from '../../../components/toast';
@@ -100,7 +100,7 @@ export function NewRecordSheet({
         </RowsCard>
       )}
       <SectionTitle title={t('patients.newRecord.unplanned')} />
-      <ChipGroup<VisitType>
+      <SegmentedControl<VisitType>
         label={t('patients.newRecord.type')}
         options={ENUM_VALUES.VisitType.map(value => ({
           value,
@@ -109,7 +109,7 @@ export function NewRecordSheet({
         value={visitType}
         onChange={setVisitType}
       />
-      <ChipGroup<number>
+      <SegmentedControl<number>
         label={t('patients.newRecord.duration')}
         options={DURATION_CHOICES_MIN.map(value => ({
           value,

@@ -6,7 +6,7 @@ import { RowsCard } from '../../../components/Card';
 import { InfoRow } from '../../../components/InfoRow';
 import { Typography } from '../../../components/Typography';
 import { useToday } from '../../../hooks/useNow';
-import { joinParts } from '../../../i18n/formatters';
+import { formatFullDate, joinParts } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
 import { AllergyBadge } from '../AllergyBadge';
 import { PatientStatusBadge } from '../PatientStatusBadge';
@@ -31,7 +31,10 @@ export function SummaryCard({ patient }: { patient: Patient }): ReactElement {
           </Typography>
           <Typography variant="caption" color="textMuted">
             {joinParts(
-              t('patients.bornOn', { date: formatEraDate(patient.birthDate) }),
+              t('patients.bornOn', {
+                eraDate: formatEraDate(patient.birthDate),
+                date: formatFullDate(patient.birthDate),
+              }),
               t(`common.insuranceType.${patient.insuranceType}`),
             )}
           </Typography>

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 import type { Patient } from '../../../api/schema.generated';
@@ -40,6 +40,7 @@ export function PatientSearchView({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const bodyStyle = useBodyStyle();
+  const listRef = useRef<FlatList<Patient>>(null);
   const [query, setQuery] = useState('');
   const [chosenFilter, setChosenFilter] = useState<Filter>();
   const counts = {
@@ -49,6 +50,10 @@ export function PatientSearchView({
   const filter = chosenFilter ?? (counts.assigned === 0 ? 'all' : 'assigned');
   const assignedOnly = filter === 'assigned';
   const search = useSteadySearch(query, assignedOnly);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
 
   function formatFilter(value: Filter): string {
     const count = counts[value];
@@ -83,7 +88,7 @@ export function PatientSearchView({
         />
       </ScreenHeader>
       <FlatList
-        key={filter}
+        ref={listRef}
         data={search.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

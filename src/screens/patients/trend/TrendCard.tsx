@@ -17,7 +17,7 @@ import {
 } from '../../../domain/trend';
 import { useToday } from '../../../hooks/useNow';
 import { formatMonthDay } from '../../../i18n/formatters';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import {
   formatWithUnit,
   getMeasureValue,
@@ -26,6 +26,8 @@ import {
 import { CHART_HEIGHT } from './plotLayout';
 import { ReadingListSheet } from './ReadingListSheet';
 import { TrendChart } from './TrendChart';
+
+const PERIOD_CONTROL_WIDTH = 120;
 
 function LatestValue({
   record,
@@ -76,7 +78,7 @@ export function TrendCard({ records, onOpenRecord }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Typography role="heading" variant="heading" style={styles.growing}>
+        <Typography role="heading" variant="button" style={styles.growing}>
           {t('patients.trend.title')}
         </Typography>
         <SegmentedControl<number>
@@ -156,12 +158,11 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  growing: { flexGrow: 1, flexShrink: 1 },
+  growing: { flex: 1 },
   measures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  periodControl: { width: 3 * sizes.touchTarget },
+  periodControl: { width: PERIOD_CONTROL_WIDTH },
   chartArea: { minHeight: CHART_HEIGHT, justifyContent: 'center' },
 });

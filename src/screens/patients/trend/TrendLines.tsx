@@ -8,16 +8,19 @@ import { PLOT, type PlotLayout } from './plotLayout';
 
 type DataSets = NonNullable<ComponentProps<typeof LineChart>['dataSet']>;
 
-/** The space that LineChart leaves above its top rule. */
-const LIBRARY_TOP_PADDING = 10;
 const LINE_THICKNESS = 2;
 const MARKER_RADIUS = 5;
 const DENSE_MARKER_RADIUS = 2;
 /** With more readings on a line, markers shrink so that the line stays visible. */
 const MAX_SPARSE_READING_COUNT = 30;
 
-export function getLineColor(vitalName: VitalName): ColorName {
+function getLineColor(vitalName: VitalName): ColorName {
   return vitalName === 'bpDia' ? 'info' : 'primary';
+}
+
+/** Replaces LineChart's default label under each point, which prints `x`. */
+function renderNoLabel(): null {
+  return null;
 }
 
 /** A usual reading is a ring and an unusual one a disc. LineChart draws only discs, so a second set fills the rings. */
@@ -29,6 +32,7 @@ function createDataSets(readings: Reading[], color: string): DataSets {
     data: readings.map(({ dayOffset, value, isUnusual }) => ({
       x: dayOffset,
       value,
+      labelComponent: renderNoLabel,
       dataPointColor: isUnusual ? colors.danger : color,
       dataPointRadius: isUnusual ? radius + 1 : radius,
     })),
@@ -64,11 +68,18 @@ export function TrendLines({ layout, width }: Props): ReactElement {
       }),
     [points],
   );
+  const plotWidth = width - PLOT.axisLabelWidth;
+  // LineChart sizes its canvas as `spacing` times the point count, even when `x` places the points.
+  const spacing =
+    plotWidth / Math.max(...dataSets.map(({ data }) => data.length));
   return (
     <View style={styles.frame}>
       <LineChart
+        // LineChart allocates per-set state once, on mounting.
+        key={dataSets.length}
         dataSet={dataSets}
-        width={width - PLOT.axisLabelWidth}
+        width={plotWidth}
+        spacing={spacing}
         height={PLOT.height}
         thickness={LINE_THICKNESS}
         xOffset={0}
@@ -88,6 +99,7 @@ export function TrendLines({ layout, width }: Props): ReactElement {
         rulesType="solid"
         overflowBottom={MARKER_RADIUS + 1}
         animationDuration={0}
+        allowFontScaling={false}
         disableScroll
       />
     </View>
@@ -95,7 +107,7 @@ export function TrendLines({ layout, width }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginTop: PLOT.top - LIBRARY_TOP_PADDING },
+  frame: { marginTop: PLOT.top },
   axisLabel: {
     fontFamily,
     fontSize: typeScale.badge.fontSize,
