@@ -20,8 +20,10 @@ func TestConcurrentReplaysCreateOneResourceAndGetOneResponse(t *testing.T) {
 
 	responses := apitest.SendConcurrently(8, func(int) apitest.Response { return admin.Post(t, "/templates", apitest.NewTemplateInput(), withKey) })
 
+	stored := admin.ListTemplates(t)
+	require.Len(t, stored, 1)
 	for _, response := range responses {
-		require.Equal(t, admin.ListTemplates(t), []contract.Template{apitest.Decode[contract.Template](t, response, http.StatusCreated)})
+		require.Equal(t, stored[0], apitest.Decode[contract.Template](t, response, http.StatusCreated))
 	}
 }
 

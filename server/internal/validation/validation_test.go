@@ -129,7 +129,7 @@ func FuzzDecodeJSONAcceptsOrRefuses(f *testing.F) {
 			"VisitBatchUpdate": &contract.VisitBatchUpdate{},
 		} {
 			if err := validation.DecodeJSON(loadSchema(t, schemaName), body, target); err != nil {
-				getRefusal(t, err)
+				require.ErrorAs(t, err, new(*apperror.Error))
 			}
 		}
 	})
