@@ -169,7 +169,7 @@ test('the calendar opens a date in another month', async ({
     startClockAt(parseTime('12:00')),
   );
 
-  await pressButton(page, /^日付を選ぶ/);
+  await page.getByTestId('date-picker').click();
   await pressButton(page, '次の月');
   await selectOption(page, /^2月20日/);
 

@@ -164,6 +164,6 @@ test('a visit that crosses midnight continues on the next day', async ({
   const { page } = await openSchedule();
 
   await expect(getVisitTile(page, '山田 花子')).toHaveAccessibleName(
-    /1\/13（火）23:30〜0:40/,
+    /23:30〜0:40・1\/13（火）/,
   );
 });

@@ -80,7 +80,7 @@ test('a clash in a later week of a series names its date', async ({
   await selectOption(page, '12回');
 
   await expect(
-    page.getByText('4/1（水）山田 花子さんの訪問と30分重なります'),
+    page.getByText('4/1 山田 花子さんの訪問と30分重なります'),
   ).toBeVisible();
 });
 

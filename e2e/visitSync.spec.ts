@@ -18,8 +18,8 @@ import {
 
 const REFUSAL_MESSAGE = '山田 花子さんの予定を送信できませんでした';
 const CONFLICT_CHOICES = [
-  { choice: '最新の予定を残す', expected: '1/14（水）10:00' },
-  { choice: 'この端末の変更で保存', expected: '1/14（水）15:00' },
+  { choice: '最新の予定を残す', expected: '10:00' },
+  { choice: 'この端末の変更で保存', expected: '15:00' },
 ];
 
 test('a visit created offline says that clashes are unchecked, and is sent on reconnect', async ({
@@ -83,7 +83,7 @@ for (const { choice, expected } of CONFLICT_CHOICES) {
     await expect(
       page.getByRole('button', { name: `山田 花子・${expected}` }),
     ).toBeVisible();
-    expect(await listStoredStarts(station)).toEqual([expected]);
+    expect(await listStoredStarts(station)).toEqual([`1/14（水）${expected}`]);
   });
 
   test(`a stale queued edit shows the newer visit, and ${choice} stores ${expected}`, async ({
@@ -112,7 +112,7 @@ for (const { choice, expected } of CONFLICT_CHOICES) {
     await expect(
       page.getByRole('button', { name: REFUSAL_MESSAGE }),
     ).toBeHidden();
-    expect(await listStoredStarts(station)).toEqual([expected]);
+    expect(await listStoredStarts(station)).toEqual([`1/14（水）${expected}`]);
   });
 }
 
@@ -141,4 +141,19 @@ test('a queued visit that the server refuses can be corrected', async ({
   await expect
     .poll(() => listStoredVisits(station))
     .toMatchObject([{ staffId: station.nurse.profile.id }]);
+});
+
+test("an untouched form follows a colleague's change", async ({
+  station,
+  openSchedule,
+}) => {
+  const visit = await scheduleVisit(station, '山田 花子', '13:00');
+  const { page } = await openSchedule();
+  await getVisitTile(page, '山田 花子').click();
+
+  await updateStoredVisit(station.admin, visit, { start: parseTime('10:00') });
+
+  await expect(
+    page.getByRole('button', { name: '開始時刻・10:00' }),
+  ).toBeVisible();
 });

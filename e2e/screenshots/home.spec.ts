@@ -21,7 +21,7 @@ defineScreenshots('home', async ({ station, openDevice, capture, t }) => {
   await page.getByText('前田 博').waitFor();
   await capture(page, 'home-other-date');
 
-  await page.getByRole('button', { name: t('common.calendar.title') }).click();
+  await page.getByTestId('date-picker').click();
   await capture(page, 'home-calendar');
   await page
     .getByRole('button', { name: t('common.today'), exact: true })

@@ -74,7 +74,9 @@ defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
   await page.getByRole('textbox').fill('91');
   await saveForm();
   await capture(page, 'visit-new-errors');
-  await pressButton(page, t('schedule.form.patient'));
+  await page
+    .getByText(t('schedule.form.patientPlaceholder'), { exact: true })
+    .click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: '伊藤 茂' })

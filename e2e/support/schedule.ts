@@ -58,9 +58,9 @@ export function updateStoredVisit(
 
 /** Returns the schedule's tile of the visit to `patientName`. */
 export function getVisitTile(page: Page, patientName: string) {
-  return page.getByRole('button', {
-    name: new RegExp(`^${patientName}\\W+\\w`),
-  });
+  return page
+    .getByTestId('visit-tile')
+    .and(page.getByRole('button', { name: patientName }));
 }
 
 /** Long-presses `tile` and moves it by `minutes` and `x` points, without releasing it. */

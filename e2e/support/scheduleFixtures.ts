@@ -44,7 +44,7 @@ export async function fillNewVisit(
   time: string,
 ) {
   await pressButton(page, '訪問を追加');
-  await pressButton(page, '利用者');
+  await pressButton(page, /^利用者/);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: patientName })

@@ -34,7 +34,7 @@ export const home: typeof source = {
     },
     patients: {
       title: 'Add a patient',
-      hint: 'Name, birth date and insurance are enough',
+      hint: 'Only four fields are required',
     },
     templates: {
       title: 'Set up templates',

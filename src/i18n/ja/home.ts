@@ -25,7 +25,7 @@ export const home = {
     staff: { title: '職員を招待する', hint: 'メールで招待コードが届きます' },
     patients: {
       title: '利用者を登録する',
-      hint: '氏名・生年月日・保険だけで登録できます',
+      hint: '必須の4項目だけで登録できます',
     },
     templates: {
       title: '定型文を用意する',

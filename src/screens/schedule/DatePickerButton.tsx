@@ -30,7 +30,8 @@ export function DatePickerButton({
   return (
     <>
       <Touchable
-        aria-label={joinParts(t('common.calendar.title'), formatLongDate(date))}
+        testID="date-picker"
+        accessibilityHint={t('common.calendar.title')}
         onPress={() => setIsCalendarOpen(true)}
         style={styles.button}
       >

@@ -1,58 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Visit } from '../../api/schema.generated';
-import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { Typography } from '../../components/Typography';
-import { formatTime, joinParts } from '../../i18n/formatters';
-import {
-  colors,
-  GRID_MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  tones,
-  typeScale,
-} from '../../theme';
+import { getTokyoDate } from '../../domain/calendar';
+import { formatShortDate, formatTime, joinParts } from '../../i18n/formatters';
+import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { getVisitAppearance } from './visitAppearance';
-import { formatVisitDateTimes, formatVisitTimes } from './visitText';
+import { NarrowVisitCaption, VisitCaption } from './VisitCaption';
+import { formatVisitTimes } from './visitText';
 
-const ICON_SIZE = typeScale.badge.fontSize;
+/** A press that is held this long belongs to the drag, and does not open the form. */
+export const MAX_TAP_DURATION_MS = 300;
 
-/** The full name and the times, on one line where they fit. */
-export function VisitCaption({ visit }: { visit: Visit }): ReactElement {
-  const { t } = useTranslation();
-  const { tone, icon } = getVisitAppearance(visit);
-  const { foreground } = tones[tone];
-  return (
-    <View style={styles.caption}>
-      <Typography
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        style={visit.status === 'cancelled' && styles.cancelledName}
-      >
-        {visit.patientName}
-      </Typography>
-      <View style={styles.detail}>
-        {icon && <Icon source={icon} color={foreground} size={ICON_SIZE} />}
-        <Typography
-          variant="caption"
-          color={foreground}
-          numberOfLines={1}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        >
-          {visit.status === 'planned'
-            ? formatVisitTimes(visit)
-            : t(`common.visitStatus.${visit.status}`)}
-        </Typography>
-      </View>
-    </View>
-  );
-}
+function ignoreLongPress(): void {}
 
 interface Props {
   visit: Visit;
@@ -60,62 +22,36 @@ interface Props {
   variant: 'day' | 'week' | 'roster';
   /** Shown as a mark, for a layout that does not show the overlap itself. */
   hasClash?: boolean;
-  disabled?: boolean;
-}
-
-function NarrowCaption({ visit, variant, hasClash }: Props): ReactElement {
-  const { tone, icon } = getVisitAppearance(visit);
-  const { foreground } = tones[tone];
-  const [familyName] = visit.patientName.split(/\s/);
-  const markIcon = hasClash ? TriangleAlert : icon;
-  const textProps = {
-    variant: 'badge',
-    color: foreground,
-    numberOfLines: 1,
-    ellipsizeMode: 'clip',
-    allowFontScaling: false,
-  } as const;
-  return (
-    <View style={styles.narrowCaption}>
-      {variant === 'roster' && (
-        <Typography {...textProps} style={styles.startTime}>
-          {formatTime(visit.start)}
-        </Typography>
-      )}
-      <Typography
-        {...textProps}
-        style={visit.status === 'cancelled' && styles.cancelledName}
-      >
-        {familyName}
-      </Typography>
-      {markIcon && (
-        <Icon
-          source={markIcon}
-          color={hasClash ? 'danger' : foreground}
-          size={ICON_SIZE}
-        />
-      )}
-    </View>
-  );
+  isDraggable?: boolean;
 }
 
 /** A visit in the schedule. It fills its parent and opens the visit form. */
-export function VisitTile(props: Props): ReactElement {
-  const { visit, variant, hasClash, disabled } = props;
+export function VisitTile({
+  visit,
+  variant,
+  hasClash = false,
+  isDraggable = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { background } = tones[getVisitAppearance(visit).tone];
+  // Starts with the visible text, which is what a voice control user says.
+  const label = joinParts(
+    variant === 'roster' && formatTime(visit.start),
+    visit.patientName,
+    visit.status !== 'planned' && t(`common.visitStatus.${visit.status}`),
+    formatVisitTimes(visit),
+    formatShortDate(getTokyoDate(visit.start)),
+    t(`common.visitType.${visit.visitType}`),
+    hasClash && t('schedule.hasClash'),
+  );
   return (
     <Touchable
-      aria-label={joinParts(
-        visit.patientName,
-        formatVisitDateTimes(visit),
-        t(`common.visitType.${visit.visitType}`),
-        t(`common.visitStatus.${visit.status}`),
-        hasClash && t('schedule.hasClash'),
-      )}
-      disabled={disabled}
+      testID="visit-tile"
+      aria-label={label}
       hitSlop={spacing.sm}
+      delayLongPress={MAX_TAP_DURATION_MS}
+      onLongPress={isDraggable ? ignoreLongPress : undefined}
       onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}
       style={[
         styles.tile,
@@ -128,7 +64,11 @@ export function VisitTile(props: Props): ReactElement {
       {variant === 'day' ? (
         <VisitCaption visit={visit} />
       ) : (
-        <NarrowCaption {...props} />
+        <NarrowVisitCaption
+          visit={visit}
+          showsStart={variant === 'roster'}
+          hasClash={hasClash}
+        />
       )}
     </Touchable>
   );
@@ -148,16 +88,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   clashing: { borderColor: colors.danger },
-  cancelledName: { textDecorationLine: 'line-through' },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xxs,
-  },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  narrowCaption: { alignItems: 'center', paddingVertical: spacing.xxs },
-  startTime: { fontWeight: typeScale.caption.fontWeight },
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FORM_ERROR, type SubmissionErrors } from 'final-form';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../api/schema.generated';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useFormField } from '../../../components/form/useFormField';
-import { toIsoString } from '../../../domain/calendar';
 import {
   listEditedVisits,
   type VisitEdit,
@@ -16,6 +16,7 @@ import { showSaveToast, type SaveEdit } from '../useVisitEdit';
 import { SeriesScopeChoice } from './SeriesScopeChoice';
 import { VisitFields } from './VisitFields';
 import {
+  toFormValues,
   toVisitFields,
   useVisitFormValues,
   type SeriesScope,
@@ -57,6 +58,22 @@ function EditWarnings(series: Series): ReactElement {
   return <VisitWarnings patientId={values.patientId} slots={slots} />;
 }
 
+interface FollowerProps {
+  visit: Visit;
+  onFollow(visit: Visit): void;
+}
+
+/** Reports each newer `visit` for as long as the user has changed nothing. */
+function PristineFollower({ visit, onFollow }: FollowerProps): null {
+  const { pristine } = useFormState({ subscription: { pristine: true } });
+  useEffect(() => {
+    if (pristine) {
+      onFollow(visit);
+    }
+  }, [pristine, visit, onFollow]);
+  return null;
+}
+
 interface Props {
   visit: Visit;
   header: ReactNode;
@@ -74,8 +91,9 @@ export function EditVisitForm({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // The edit is based on the visit as it was shown, so that a colleague's later change is a conflict.
-  const [original] = useState(visit);
+  // An edit is based on the visit as it was shown, so that a colleague's later change is a conflict.
+  const [original, setOriginal] = useState(visit);
+  const initialValues = toFormValues(original);
   const series = { original, followingVisits: useFollowingVisits(original) };
 
   async function saveVisit(values: VisitFormValues): Promise<SubmissionErrors> {
@@ -89,21 +107,14 @@ export function EditVisitForm({
   return (
     <FormScreen<VisitFormValues>
       header={header}
-      initialValues={{
-        patientId: original.patientId,
-        patientName: original.patientName,
-        staffId: original.staffId,
-        start: toIsoString(original.start),
-        durationMin: String(original.durationMin),
-        visitType: original.visitType,
-        repeatWeeks: 1,
-        scope: 'single',
-      }}
+      key={JSON.stringify(initialValues)}
+      initialValues={initialValues}
       submitLabel={t('common.save')}
       footer={<EditWarnings {...series} />}
       onSubmit={saveVisit}
       onSubmitted={navigation.goBack}
     >
+      <PristineFollower visit={visit} onFollow={setOriginal} />
       {notice}
       <Card>
         <VisitFields />

@@ -19,6 +19,7 @@ import { PatientField } from './PatientField';
 import { RepeatField } from './RepeatField';
 import { VisitFields } from './VisitFields';
 import {
+  toFormValues,
   toVisitFields,
   useVisitFormValues,
   type VisitFormValues,
@@ -60,16 +61,14 @@ export function NewVisitForm(prefill: MainRoutes['VisitForm']): ReactElement {
           onBack={navigation.goBack}
         />
       }
-      initialValues={{
+      initialValues={toFormValues({
         patientId: patient?.id ?? '',
         patientName: patient?.name ?? '',
         staffId: prefill.staffId ?? profile.id,
         start: prefill.start ?? getDefaultStart(getTokyoDate(nowMs), nowMs),
-        durationMin: String(DEFAULT_DURATION_MIN),
+        durationMin: DEFAULT_DURATION_MIN,
         visitType: 'regular',
-        repeatWeeks: 1,
-        scope: 'single',
-      }}
+      })}
       submitLabel={t('common.save')}
       footer={<SeriesWarnings />}
       onSubmit={createVisit}

@@ -6,11 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { getTokyoDate } from '../../../domain/calendar';
 import { isDateCoveredByInstruction } from '../../../domain/instruction';
 import type { ProposedSlot } from '../../../domain/schedule/clashes';
-import {
-  formatMonthDay,
-  formatShortDate,
-  joinParts,
-} from '../../../i18n/formatters';
+import { formatMonthDay, joinParts } from '../../../i18n/formatters';
 import { usePatient } from '../../../queries/patients';
 import { useClashCheck } from '../useClashCheck';
 import { describeClash } from '../visitText';
@@ -29,7 +25,7 @@ function useWarningMessages({ patientId, slots }: Props): string[] {
     slots.length === 1
       ? describeClash(clash)
       : t('schedule.warnings.dated', {
-          date: formatShortDate(getTokyoDate(clash.slot.start)),
+          date: formatMonthDay(getTokyoDate(clash.slot.start)),
           message: describeClash(clash),
         }),
   );

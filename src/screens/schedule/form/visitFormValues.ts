@@ -1,10 +1,13 @@
 import { useFormState } from 'react-final-form';
 import { LIMITS } from '../../../api/constraints.generated';
-import type { VisitType } from '../../../api/schema.generated';
+import type { Visit, VisitType } from '../../../api/schema.generated';
+import { toIsoString } from '../../../domain/calendar';
 import { parseDuration } from '../../../domain/schedule/duration';
 import type { VisitSlot } from '../../../domain/schedule/visit';
 
 export type SeriesScope = 'single' | 'following';
+
+type VisitFields = VisitSlot & Pick<Visit, 'visitType'>;
 
 /** Named as the API's properties, so that the server's field errors reach their fields. */
 export interface VisitFormValues {
@@ -27,10 +30,23 @@ export function useVisitFormValues(): VisitFormValues {
   return values as VisitFormValues;
 }
 
+export function toFormValues(
+  visit: VisitFields & Pick<Visit, 'patientId' | 'patientName'>,
+): VisitFormValues {
+  return {
+    patientId: visit.patientId,
+    patientName: visit.patientName,
+    staffId: visit.staffId,
+    start: toIsoString(visit.start),
+    durationMin: String(visit.durationMin),
+    visitType: visit.visitType,
+    repeatWeeks: 1,
+    scope: 'single',
+  };
+}
+
 /** Returns the visit's fields as entered. An invalid duration, which blocks saving, counts as the shortest. */
-export function toVisitFields(
-  values: VisitFormValues,
-): VisitSlot & { visitType: VisitType } {
+export function toVisitFields(values: VisitFormValues): VisitFields {
   const { staffId, start, visitType } = values;
   const durationMin =
     parseDuration(values.durationMin) ?? LIMITS.VisitInput.durationMin.minimum;

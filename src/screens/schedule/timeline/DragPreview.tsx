@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Visit } from '../../../api/schema.generated';
 import { colors, radii, shadows, spacing } from '../../../theme';
-import { VisitCaption } from '../VisitTile';
+import { VisitCaption } from '../VisitCaption';
 import type { DragState, DragTarget } from './dragState';
 import { useEdgeScrolling } from './useEdgeScrolling';
 

@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { VisitBlock } from '../../../domain/schedule/dayLayout';
 import { colors, radii } from '../../../theme';
-import { VisitTile } from '../VisitTile';
+import { MAX_TAP_DURATION_MS, VisitTile } from '../VisitTile';
 import {
   getDragTarget,
   isSameTarget,
@@ -14,7 +14,7 @@ import {
 } from './dragState';
 import { TIMELINE_PADDING } from './layout';
 
-const LONG_PRESS_DURATION_MS = 300;
+const LONG_PRESS_DURATION_MS = MAX_TAP_DURATION_MS + 50;
 
 function createDragAxis(
   contentPosition: number,
@@ -90,7 +90,7 @@ export function DraggableVisit({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.fill, isDragged && styles.gap]}>
         <View style={[styles.fill, isDragged && styles.hidden]}>
-          <VisitTile visit={visit} variant="day" disabled={isDragged} />
+          <VisitTile visit={visit} variant="day" isDraggable />
         </View>
       </View>
     </GestureDetector>
