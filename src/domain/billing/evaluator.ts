@@ -2,7 +2,7 @@
 import type { BillingCode, InsuranceType } from '../../api/schema.generated';
 import { findUnmetCondition, type ConditionName } from './conditions';
 import type { BillingContext } from './context';
-import { isCharged, type BillingItem } from './feeTable';
+import { isCharged, toItems, type BillingItem } from './feeTable';
 import { countUnits, type BilledItem, type Period } from './history';
 import { countSessions, getMaxQuantity, isPerSession } from './quantities';
 
@@ -122,19 +122,24 @@ const checkSelection: Rule = (_, { code }, items) => {
 
 const checkRequirement: Rule = (context, { code }, items) => {
   const { requires, requiresScope } = code;
-  const firstRequired = context.feeTable.codes.get(requires[0] ?? '');
   const isRequired = (item: BillingItem): boolean =>
     requires.includes(item.code.code);
-  if (!firstRequired || items.some(isRequired)) {
-    return undefined;
-  }
   const mayBeMetEarlier =
     requiresScope !== 'record' &&
     (!context.isHistoryKnown ||
       context.history.earlierItems[requiresScope].some(isRequired));
-  return mayBeMetEarlier
-    ? undefined
-    : { type: 'unmetRequirement', code: firstRequired };
+  if (items.some(isRequired) || mayBeMetEarlier) {
+    return undefined;
+  }
+  // The reason names the required item that fits this visit, if one does.
+  const requiredItems = toItems(
+    context.feeTable,
+    requires.map(required => ({ code: required, quantity: 1 })),
+  );
+  const example =
+    requiredItems.find(item => !findUnmetCondition(context, item)) ??
+    requiredItems[0];
+  return example && { type: 'unmetRequirement', code: example.code };
 };
 
 const checkQuantity: Rule = (context, { code, quantity }, items) => {

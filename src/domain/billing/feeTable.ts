@@ -51,10 +51,9 @@ export function toItems(
   feeTable: FeeTable,
   entries: readonly BillingEntryInput[],
 ): BillingItem[] {
-  return entries.flatMap(({ code, quantity }) => {
-    const billingCode = feeTable.codes.get(code);
-    return billingCode ? [{ code: billingCode, quantity }] : [];
-  });
+  return entries
+    .map(({ code, quantity }) => ({ code: feeTable.codes.get(code), quantity }))
+    .filter((item): item is BillingItem => item.code !== undefined);
 }
 
 export function toEntries(items: readonly BillingItem[]): BillingEntryInput[] {

@@ -3,8 +3,8 @@ import type { BilledRecord, BillingHistory } from '../../api/schema.generated';
 import {
   createInstant,
   DAY_MS,
-  getMonth,
   getWeekdayIndex,
+  splitDate,
   toEpochMs,
 } from '../calendar';
 import {
@@ -66,6 +66,8 @@ export function countUnits(
 
 interface OtherVisit {
   record: BilledRecord;
+  startMs: number;
+  isEarlier: boolean;
   /** Days after the summarized record's date; negative for an earlier date. */
   dayOffset: number;
   items: BilledItem[];
@@ -87,44 +89,56 @@ function listItems(visits: OtherVisit[]): BilledItem[] {
   return visits.flatMap(visit => visit.items);
 }
 
-/** `history` is that of the month of `date`. Cancelled visits count for nothing. */
+/** Returns the records other than the one at `position`, oldest first. Cancelled visits count for nothing. */
+function listOtherVisits(
+  feeTable: FeeTable,
+  records: BilledRecord[],
+  position: RecordPosition,
+  date: string,
+): OtherVisit[] {
+  const dayStartMs = toEpochMs(createInstant(date, 0));
+  const positionMs = toEpochMs(position.startedAt);
+  return records
+    .filter(
+      record => record.id !== position.id && record.visitStatus !== 'cancelled',
+    )
+    .map(record => {
+      const { startedAt, billingEntries } = record;
+      // Parsed once: a review summarizes each record for every other record of its patient.
+      const startMs = toEpochMs(startedAt);
+      return {
+        record,
+        startMs,
+        isEarlier:
+          startMs === positionMs
+            ? compareRecords(record, position) < 0
+            : startMs < positionMs,
+        dayOffset: Math.floor((startMs - dayStartMs) / DAY_MS),
+        items: toItems(feeTable, billingEntries).map(({ code, quantity }) => ({
+          code,
+          quantity,
+          startedAt,
+        })),
+      };
+    })
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+/** `history` is that of the month of `date`. */
 export function summarizeHistory(
   feeTable: FeeTable,
   history: BillingHistory,
   position: RecordPosition,
   date: string,
 ): HistorySummary {
-  const dayStartMs = toEpochMs(createInstant(date, 0));
-  const getDayOffset = (instant: string): number =>
-    Math.floor((toEpochMs(instant) - dayStartMs) / DAY_MS);
-  const monthStartOffset = getDayOffset(
-    createInstant(`${getMonth(date)}-01`, 0),
-  );
+  const monthStartOffset = 1 - splitDate(date).day;
   const weekStartOffset = -getWeekdayIndex(date);
-
-  const others = history.items
-    .filter(
-      record => record.id !== position.id && record.visitStatus !== 'cancelled',
-    )
-    .sort(compareRecords)
-    .map(record => ({
-      record,
-      dayOffset: getDayOffset(record.startedAt),
-      items: toItems(feeTable, record.billingEntries).map(
-        ({ code, quantity }) => ({
-          code,
-          quantity,
-          startedAt: record.startedAt,
-        }),
-      ),
-    }));
+  const others = listOtherVisits(feeTable, history.items, position, date);
   const isSameVisit = (visit: OtherVisit): boolean =>
     visit.record.visitId === position.visitId;
   const visits = others.filter(visit => !isSameVisit(visit));
-  const earlier = visits.filter(
-    visit => compareRecords(visit.record, position) < 0,
-  );
-  const later = visits.slice(earlier.length);
+  const earlier = visits.filter(visit => visit.isEarlier);
+  const later = visits.filter(visit => !visit.isEarlier);
   const earlierInDay = earlier.filter(visit => visit.dayOffset === 0);
   const earlierInWeek = earlier.filter(
     visit => visit.dayOffset >= weekStartOffset,

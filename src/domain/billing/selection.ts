@@ -42,7 +42,11 @@ export function listUsualCodes(context: BillingContext): BillingCode[] {
     const codes = variants.filter(code => isRelevant(context, code));
     const scores = codes.map(code => scoreMismatch(context, code));
     const bestScore = Math.min(...scores);
-    return codes.filter((_, index) => scores[index] === bestScore);
+    const bestCodes = codes.filter((_, index) => scores[index] === bestScore);
+    // One row is enough to say why none of the variants fits.
+    return bestScore < UNMET_CONDITION_PENALTY
+      ? bestCodes
+      : bestCodes.slice(0, 1);
   });
 }
 

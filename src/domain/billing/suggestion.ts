@@ -29,22 +29,33 @@ function followsFromFacts(context: BillingContext, item: BillingItem): boolean {
   );
 }
 
-/** Lists one family's possible items, the one closest to `current` first. */
-function listCandidates(
+/** Returns the family's acceptable item that is closest to `current`. */
+function chooseItem(
   context: BillingContext,
   variants: BillingCode[],
   current: BillingItem | undefined,
   items: BillingItem[],
-): BillingItem[] {
-  const suggested = [
-    ...(current
-      ? variants.map(code => ({ code, quantity: current.quantity }))
-      : []),
-    ...variants.map(code => createDefaultItem(context, code, items)),
-  ].filter(item => followsFromFacts(context, item));
-  return current
-    ? [current, ...suggested, createDefaultItem(context, current.code, items)]
-    : suggested;
+  isAcceptable: (item: BillingItem) => boolean,
+): BillingItem | undefined {
+  const findVariant = (
+    createItem: (code: BillingCode) => BillingItem,
+  ): BillingItem | undefined =>
+    variants
+      .map(createItem)
+      .find(item => followsFromFacts(context, item) && isAcceptable(item));
+  const createDefault = (code: BillingCode): BillingItem =>
+    createDefaultItem(context, code, items);
+  if (!current) {
+    return findVariant(createDefault);
+  }
+  if (isAcceptable(current)) {
+    return current;
+  }
+  return (
+    findVariant(code => ({ code, quantity: current.quantity })) ??
+    findVariant(createDefault) ??
+    [createDefault(current.code)].find(isAcceptable)
+  );
 }
 
 /**
@@ -62,13 +73,12 @@ export function suggestItems(
   );
   // The table lists an item after the ones that it requires, so one pass suffices.
   const items: BillingItem[] = [];
+  const isAcceptable = (item: BillingItem): boolean =>
+    !evaluateItem(context, item, items) &&
+    !findConflictingItem(item.code, validItems);
   for (const variants of families) {
     const current = chargedItems.find(item => variants.includes(item.code));
-    const choice = listCandidates(context, variants, current, items).find(
-      item =>
-        !evaluateItem(context, item, items) &&
-        !findConflictingItem(item.code, validItems),
-    );
+    const choice = chooseItem(context, variants, current, items, isAcceptable);
     if (choice) {
       items.push(choice);
     }

@@ -28,8 +28,8 @@ export const billing: typeof source = {
     added: 'Add: {{names}}',
     removed: 'Remove: {{names}}',
     apply: 'Apply',
-    choose: 'Choose billing items',
-    change: 'Change billing items',
+    choose: 'Choose items',
+    change: 'Change items',
   },
   entry: {
     basic: 'Basic visit fees',
@@ -179,7 +179,6 @@ export const billing: typeof source = {
   },
   record: {
     items: 'Billing items',
-    change: 'Change',
     correction: 'Corrected: {{amount}}',
     applyCorrection: 'Correct',
     corrected: 'Billing corrected',
@@ -193,7 +192,7 @@ export const billing: typeof source = {
   },
   facts: {
     title: 'Billing facts',
-    edit: 'Change billing facts',
+    edit: 'Change facts',
     message:
       'As registered when the record was submitted. A change applies to this record only.',
     useCurrent: 'Use what is registered now',

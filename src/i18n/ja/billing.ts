@@ -5,14 +5,14 @@ export const billing = {
   revision: '{{revision}}年度改定',
   total: '合計',
   totalOfItems: '合計（{{itemCount}}件）',
-  quantityOf: '{{name}} ×{{quantity}}',
+  quantityOf: '{{name}}×{{quantity}}',
   andMore: '{{name}} ほか{{itemCount}}件',
   noItems: '算定項目はありません',
   notice: {
     feeTableMissing:
       '算定項目がこの端末にありません。電波の届く場所でタップして読み込んでください',
     historyUnknown:
-      '今月の算定履歴がこの端末にないため、管理療養費と月1回の加算は候補に含めていません。必要なら項目から選べます',
+      '今月の算定履歴がこの端末にないため、月の初日や月1回などの項目は候補に含めていません。自分で選ぶことはできます',
     careLevelMissing:
       '要介護度が未登録です。利用者情報に登録するか、項目を自分で選んでください',
     outsideInstruction: '指示書の期間外の訪問です。提出はできます',
@@ -175,7 +175,6 @@ export const billing = {
   },
   record: {
     items: '算定項目',
-    change: '変更',
     correction: '修正後 {{amount}}',
     applyCorrection: '修正する',
     corrected: '算定を修正しました',

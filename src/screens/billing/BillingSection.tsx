@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { BillingEntryInput } from '../../api/schema.generated';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldFrame';
+import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
 import {
   isCharged,
@@ -22,6 +22,7 @@ import { BillingEntry } from './BillingEntry';
 import { BillingNotices } from './BillingNotices';
 import { BillingSuggestion } from './BillingSuggestion';
 import { BillingSummary } from './BillingSummary';
+import { SectionAction } from './SectionAction';
 import { useFeeTable } from './useFeeTable';
 import { useRecordBilling, type EditedRecord } from './useRecordBilling';
 
@@ -58,6 +59,19 @@ function BillingSectionContent({
 
   return (
     <View style={styles.section}>
+      <SectionTitle
+        title={t('billing.title')}
+        trailing={
+          <SectionAction
+            label={t(
+              items.length > 0
+                ? 'billing.section.change'
+                : 'billing.section.choose',
+            )}
+            onPress={openEntry}
+          />
+        }
+      />
       {items.length > 0 && <BillingSummary entries={priceItems(items)} />}
       <BillingSuggestion
         context={context}
@@ -71,17 +85,6 @@ function BillingSectionContent({
         !isDateCoveredByInstruction(patient, context.date) && (
           <Banner message={t('billing.notice.outsideInstruction')} />
         )}
-      <Button
-        compact
-        variant="link"
-        icon={ListChecks}
-        label={t(
-          items.length > 0
-            ? 'billing.section.change'
-            : 'billing.section.choose',
-        )}
-        onPress={openEntry}
-      />
       {isEntryOpen && (
         <BillingEntry
           context={context}

@@ -15,7 +15,7 @@ export interface EditedRecord {
   visit: Visit;
   patient: Patient;
   /** The stored version, if there is one. */
-  record?: VisitRecord | null;
+  record?: VisitRecord;
   startedAt: string;
   endedAt: string | null;
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowsCard } from '../../../components/Card';
@@ -18,9 +17,9 @@ import { priceItems } from '../../../domain/billing/totals';
 import { formatDateTime, joinParts } from '../../../i18n/formatters';
 import { useConfirmBilling } from '../../../queries/billingReview';
 import { useStaffName } from '../../../queries/staff';
-import { spacing } from '../../../theme';
 import { BillingSummary } from '../BillingSummary';
 import { formatTotal } from '../billingText';
+import { SectionAction } from '../SectionAction';
 import { describeChanges, SuggestionCard } from '../SuggestionCard';
 import { BillingFactsCard } from './BillingFactsCard';
 import { BillingFactsSheet } from './BillingFactsSheet';
@@ -84,13 +83,9 @@ export function RecordReview({ reviewed, onClose }: Props): ReactElement {
     label: string,
   ): ReactElement {
     return (
-      <Button
-        compact
-        variant="link"
-        label={t('billing.record.change')}
-        accessibilityLabel={label}
+      <SectionAction
+        label={label}
         onPress={() => setEditor({ part, reviewed })}
-        style={styles.editButton}
       />
     );
   }
@@ -174,7 +169,3 @@ export function RecordReview({ reviewed, onClose }: Props): ReactElement {
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  editButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
-});

@@ -4,12 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import type { Visit } from '../../../api/schema.generated';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useBodyStyle } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { ReviewedRecord } from '../../../domain/billing/review';
 import { spacing } from '../../../theme';
+import { SectionAction } from '../SectionAction';
 import { CardSegment, RecordRow, VisitRow } from './reviewRows';
 import type { Review } from './useMonthReview';
 import type { RecordSelection } from './useRecordSelection';
@@ -73,16 +73,12 @@ export function ReviewList({
         />
       }
       renderSectionHeader={({ section }) => (
-        <View
-          style={isSelectable(section) ? styles.selectableTitle : styles.title}
-        >
+        <View style={styles.title}>
           <SectionTitle
             title={t(`billing.review.${section.key}`)}
             trailing={
               isSelectable(section) && (
-                <Button
-                  compact
-                  variant="link"
+                <SectionAction
                   label={t(
                     isAllSelected
                       ? 'billing.review.deselectAll'
@@ -123,5 +119,4 @@ const styles = StyleSheet.create({
   list: { gap: 0, paddingTop: spacing.md },
   header: { gap: spacing.md },
   title: { paddingVertical: spacing.md },
-  selectableTitle: { marginRight: -spacing.md },
 });
