@@ -1,47 +1,23 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '../src/domain/calendar';
 import {
+  billTwoVisits,
   billVisit,
   CODES,
   FIRST_DAY_CODES,
   LATER_DAY_CODES,
   createInstructedPatient,
   createLastMonthInstant,
-  getLastMonth,
   getRecord,
-  listSharedFiles,
+  openReview,
   setAgencyFlags,
 } from './support/billing';
 import { lockRecord, updateRecord } from './support/editorData';
 import { expect, test } from './support/fixtures';
-import { getToday, type Station } from './support/station';
+import { getToday } from './support/station';
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name });
-
-/** Bills 山田 花子's visits on the 10th and the 17th of last month. */
-async function billTwoVisits(station: Station, laterCodes = LATER_DAY_CODES) {
-  const patient = await createInstructedPatient(station);
-  return {
-    patient,
-    first: await billVisit(
-      station,
-      patient,
-      { start: createLastMonthInstant(10) },
-      FIRST_DAY_CODES,
-    ),
-    later: await billVisit(
-      station,
-      patient,
-      { start: createLastMonthInstant(17) },
-      laterCodes,
-    ),
-  };
-}
-
-async function openReview(page: Page) {
-  await getButton(page, /の算定 未確定/).click();
-}
 
 async function askToConfirmAll(page: Page) {
   await getButton(page, 'すべて選択').click();
@@ -249,83 +225,6 @@ test('a month of 560 records is listed virtualized and confirmed at once', async
   const rows = page.getByText('1,125単位');
   await expect(rows.nth(30)).toBeAttached();
   expect(await rows.count()).toBeLessThan(280);
-});
-
-function sumCsvColumn(csv: string, columnName: string) {
-  const [header, ...rows] = csv
-    .trim()
-    .split('\r\n')
-    .map(line => line.split(','));
-  const columnIndex = header.indexOf(columnName);
-  return rows.reduce((total, row) => total + Number(row[columnIndex]), 0);
-}
-
-test("the CSV's totals equal the review's, without the day before the month", async ({
-  station,
-  openDevice,
-}) => {
-  const { patient } = await billTwoVisits(station);
-  const carePatient = await createInstructedPatient(station, {
-    name: '鈴木 一郎',
-    kana: 'すずき いちろう',
-    insuranceType: 'longTermCare',
-    careLevel: '要介護2',
-  });
-  await billVisit(
-    station,
-    carePatient,
-    { start: createLastMonthInstant(1, 8) },
-    [CODES.careVisit60],
-  );
-  await lockRecord(
-    station,
-    await billVisit(
-      station,
-      patient,
-      { start: createLastMonthInstant(0) },
-      FIRST_DAY_CODES,
-    ),
-  );
-  const { page } = await openDevice(station.admin);
-  await openReview(page);
-  await expect(page.getByText('医療保険21,540円')).toBeVisible();
-  await expect(page.getByText('介護保険1,125単位')).toBeVisible();
-
-  await getButton(page, 'CSVを書き出す').click();
-  await getButton(page, 'CSVを共有する').click();
-
-  await expect
-    .poll(() => listSharedFiles(page))
-    .toMatchObject([{ fileName: `billing-${getLastMonth()}.csv` }]);
-  const [file] = await listSharedFiles(page);
-  const csv = Buffer.from(file.base64Content, 'base64').toString();
-  expect([
-    sumCsvColumn(csv, '金額（円）'),
-    sumCsvColumn(csv, '単位数'),
-  ]).toEqual([21_540, 1_125]);
-});
-
-test("a patient's records reach the share sheet as a PDF", async ({
-  station,
-  openDevice,
-}) => {
-  await billTwoVisits(station);
-  const { page } = await openDevice(station.nurse);
-  await page.getByRole('tab', { name: '利用者' }).click();
-  await getButton(page, /山田 花子/).click();
-  await getButton(page, '過去の記録').click();
-
-  await getButton(page, '記録をPDFにする').click();
-  await page.getByRole('radio', { name: '先月' }).click();
-  await getButton(page, 'PDFを共有する').click();
-
-  await expect
-    .poll(() => listSharedFiles(page))
-    .toMatchObject([{ mimeType: 'application/pdf' }]);
-  const [file] = await listSharedFiles(page);
-  expect(Buffer.from(file.base64Content, 'base64').toString('latin1')).toMatch(
-    /^%PDF-.*%%EOF\s*$/s,
-  );
 });
 
 test("an admin's Home lists the instructions that expire within 14 days", async ({

@@ -107,3 +107,21 @@ defineScreenshots(
     await capture(page, 'billing-entry-missing-facts');
   },
 );
+
+defineScreenshots(
+  'billing without the fee table',
+  async ({ station, openDevice, capture, t }) => {
+    const patient = await station.createPatient();
+    await station.createVisit(patient);
+    const { page } = await openDevice(station.nurse, {
+      prepare: devicePage =>
+        devicePage.route('**/billing-codes*', route => route.abort()),
+    });
+    await openVisit(page, patient.name, t);
+
+    await page
+      .getByText(t('billing.notice.feeTableMissing'))
+      .scrollIntoViewIfNeeded();
+    await capture(page, 'billing-missing-table');
+  },
+);

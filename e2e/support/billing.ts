@@ -11,14 +11,15 @@ import {
   createInstant,
   getMonth,
 } from '../../src/domain/calendar';
-import { i18n } from '../../src/i18n';
-import { getToday, type Station } from './station';
-
-export {
+import {
   CODES,
   FIRST_DAY_CODES,
   LATER_DAY_CODES,
 } from '../../src/domain/billing/testSupport/codes';
+import { i18n } from '../../src/i18n';
+import { getToday, type Station } from './station';
+
+export { CODES, FIRST_DAY_CODES, LATER_DAY_CODES };
 
 /** Every date of last month is in the past, whatever today is. */
 export const getLastMonth = () => addMonths(getMonth(getToday()), -1);
@@ -55,6 +56,34 @@ export async function billVisit(
   return station.submitRecord(await station.createVisit(patient, visit), {
     billingEntries: codes.map(code => ({ code, quantity: 1 })),
   });
+}
+
+/** Bills 山田 花子's visits on the 10th and the 17th of last month. */
+export async function billTwoVisits(
+  station: Station,
+  laterCodes = LATER_DAY_CODES,
+) {
+  const patient = await createInstructedPatient(station);
+  return {
+    patient,
+    first: await billVisit(
+      station,
+      patient,
+      { start: createLastMonthInstant(10) },
+      FIRST_DAY_CODES,
+    ),
+    later: await billVisit(
+      station,
+      patient,
+      { start: createLastMonthInstant(17) },
+      laterCodes,
+    ),
+  };
+}
+
+/** Opens the oldest unconfirmed month from an admin's Home. */
+export async function openReview(page: Page) {
+  await page.getByRole('button', { name: /の算定 未確定/ }).click();
 }
 
 export function getRecord({ admin }: Station, { id }: { id: string }) {
