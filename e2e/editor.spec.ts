@@ -323,6 +323,33 @@ test.describe('submission', () => {
       .toMatchObject({ status: 'submitted', billingEntries: [] });
   });
 
+  test("the server's field error is shown at its field, with the input kept", async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    await page.route('**/api/records', route =>
+      route.fulfill({
+        status: 422,
+        json: {
+          code: 'validation_failed',
+          message: '',
+          fieldErrors: { 'billingEntries.0.code': 'unknown_code' },
+        },
+      }),
+    );
+    await openVisit(page);
+    await typeBody(page, '状態に変化なし。');
+    await applyBilling(page);
+
+    await tapSubmit(page);
+
+    await expect(
+      page.getByText('この算定項目は使えません', { exact: true }),
+    ).toBeInViewport();
+    await expect(getBodyInput(page)).toHaveValue('状態に変化なし。');
+  });
+
   test('a double tap on Submit sends one write', async ({
     station,
     visit,
@@ -375,7 +402,7 @@ test.describe('submission', () => {
       startClockAt(getInstant(23, 30)),
     );
     await openVisit(page);
-    await getButton(page, '現在時刻で開始').click();
+    await getButton(page, 'いま開始').click();
     await page.clock.setSystemTime(getInstant(0, 40, 1));
     await page.clock.runFor(1000);
 

@@ -151,9 +151,26 @@ test("the patient's detail is reached and left without losing input", async ({
   await openVisit(page);
   await typeBody(page, BODY);
 
-  await getButton(page, '利用者の情報').click();
+  await page.getByRole('link', { name: '利用者の情報' }).click();
   await expect(getButton(page, '過去の記録')).toBeVisible();
   await getButton(page, '戻る').click();
 
   await expect(getBodyInput(page)).toHaveValue(BODY);
+});
+
+test("New Record in the patient's detail returns to the open editor", async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.nurse);
+  await openVisit(page);
+  await typeBody(page, BODY);
+  await applyBilling(page);
+  await page.getByRole('link', { name: '利用者の情報' }).click();
+
+  await getButton(page, '新しい記録').click();
+  await page.getByRole('dialog').getByRole('button', { name: '13:00' }).click();
+  await submitRecord(page);
+
+  await expect(page.getByText('本日の訪問')).toBeVisible();
 });

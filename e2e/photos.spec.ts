@@ -102,7 +102,7 @@ test('an uploaded photo is removed from its record', async ({
     .toMatchObject({ photos: [] });
 });
 
-test('a failed photo is retried from its tile', async ({
+test('a failed photo is retried from its banner', async ({
   station,
   openDevice,
 }) => {
@@ -122,7 +122,7 @@ test('a failed photo is retried from its tile', async ({
   await tapVisit(page);
   await expect(getPhotoTile(page, '送信失敗')).toBeVisible();
 
-  await getButton(page, '再送する').click();
+  await page.getByText('タップして再送').click();
 
   await expect(getPhotoTile(page, '送信済み')).toBeVisible();
 });

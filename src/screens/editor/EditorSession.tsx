@@ -7,7 +7,7 @@ import {
   type RecordContent,
 } from '../../domain/recordContent';
 import { getEditRestriction } from '../../domain/visitRecord';
-import { useVisitRecords } from '../../queries/records';
+import { useRecentRecords, useVisitRecords } from '../../queries/records';
 import { useProfile } from '../../queries/session';
 import { useVisit } from '../../queries/visits';
 import { getConflictingRecord, resolveConflict } from '../../sync/drafts/draft';
@@ -31,11 +31,14 @@ export function EditorSession({ patient, opened }: Props): ReactElement {
   const visit = useVisit(session.draft.visit.id).data ?? session.draft.visit;
   const draft = { ...session.draft, visit };
   const { data: visitRecords = [] } = useVisitRecords(patient.id, visit.id);
+  const { data: recentRecords = [] } = useRecentRecords(patient.id);
 
   const conflictingRecord = getConflictingRecord(draft);
   const recordId = conflictingRecord?.id ?? draft.recordId;
+  // Only the patient's list holds voided records.
   const record =
-    visitRecords.find(({ id }) => id === recordId) ?? conflictingRecord;
+    [...visitRecords, ...recentRecords].find(({ id }) => id === recordId) ??
+    conflictingRecord;
   const restriction = record ? getEditRestriction(record, profile) : null;
   // A record that is locked while the form is open gets a notice, so that typing is not interrupted.
   const [wasRestrictedOnOpen] = useState(restriction !== null);

@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryPlaceholder } from '../../components/QueryState';
-import { Screen, ScreenBody } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { QueryScreen } from '../../components/QueryScreen';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useOpenedDraft } from '../../queries/drafts';
 import { usePatient } from '../../queries/patients';
@@ -10,7 +8,7 @@ import { EditorSession } from './EditorSession';
 
 type Props = MainScreenProps<'RecordEditor'>;
 
-function EditorLoader({ navigation, route }: Props): ReactElement {
+function EditorLoader({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const patient = usePatient(route.params.patientId);
   const openedDraft = useOpenedDraft(route.params);
@@ -19,15 +17,10 @@ function EditorLoader({ navigation, route }: Props): ReactElement {
     return <EditorSession patient={patient.data} opened={openedDraft.data} />;
   }
   return (
-    <Screen>
-      <ScreenHeader
-        title={patient.data?.name ?? t('editor.title')}
-        onBack={navigation.goBack}
-      />
-      <ScreenBody>
-        <QueryPlaceholder query={patient.data ? openedDraft : patient} />
-      </ScreenBody>
-    </Screen>
+    <QueryScreen
+      title={patient.data?.name ?? t('editor.title')}
+      query={patient.data ? openedDraft : patient}
+    />
   );
 }
 

@@ -88,6 +88,8 @@ export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
   );
   const isOpenEnded =
     end.value === null && resolvedEnd === getCurrentEnd(startedAt, now);
+  const showsStartNow = !isOpenEnded && canStartNow(visit, now);
+  const duration = formatMinutes(countMinutesBetween(startedAt, resolvedEnd));
   const errorCode = start.errorCode ?? end.errorCode;
 
   function startVisitNow(): void {
@@ -125,24 +127,22 @@ export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
                 color="textMuted"
                 style={styles.caption}
               >
-                {isOpenEnded
-                  ? t('editor.times.endsAtSubmit')
-                  : t('editor.times.duration', {
-                      duration: formatMinutes(
-                        countMinutesBetween(startedAt, resolvedEnd),
-                      ),
-                    })}
+                {t(
+                  isOpenEnded
+                    ? 'editor.times.endsAtSubmit'
+                    : 'editor.times.duration',
+                  { duration },
+                )}
               </Typography>
             )}
           </View>
           {!isSubmitted && (
-            <View style={styles.actions}>
-              {!isOpenEnded && canStartNow(visit, now) && (
+            <WrapRow>
+              {showsStartNow && (
                 <Button
                   compact
                   variant="secondary"
-                  icon={Clock}
-                  label={t('editor.times.startNow')}
+                  label={t('editor.times.startNowShort')}
                   onPress={startVisitNow}
                 />
               )}
@@ -150,12 +150,16 @@ export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
                 <Button
                   compact
                   variant="secondary"
-                  icon={Clock}
-                  label={t('editor.times.endNow')}
+                  icon={showsStartNow ? undefined : Clock}
+                  label={t(
+                    showsStartNow
+                      ? 'editor.times.endNowShort'
+                      : 'editor.times.endNow',
+                  )}
                   onPress={() => end.setValue(getCurrentEnd(startedAt, now))}
                 />
               )}
-            </View>
+            </WrapRow>
           )}
         </View>
         {errorCode && <FieldError message={describeFieldError(errorCode)} />}
@@ -181,5 +185,4 @@ const styles = StyleSheet.create({
   },
   time: { borderBottomWidth: 1, borderBottomColor: colors.borderStrong },
   caption: { marginTop: -spacing.xs, pointerEvents: 'none' },
-  actions: { maxWidth: '100%', gap: spacing.xs },
 });

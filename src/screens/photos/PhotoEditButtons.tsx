@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Typography } from '../../components/Typography';
 import { CaptionSheet } from './CaptionSheet';
 
 interface Props {
@@ -18,42 +18,55 @@ export function PhotoEditButtons({
   onRemove,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'caption' | 'removal'>();
+  const [step, setStep] = useState<'caption' | 'removal'>();
+
+  // Asked in place: a sheet would close together with the viewer, and iOS dismisses one modal at a time.
+  if (step === 'removal') {
+    return (
+      <>
+        <Typography role="alert" variant="heading" color="onPrimary">
+          {t('editor.photos.removeTitle')}
+        </Typography>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={() => setStep(undefined)}
+          />
+          <Button
+            variant="danger"
+            label={t('editor.photos.remove')}
+            onPress={onRemove}
+          />
+        </ButtonRow>
+      </>
+    );
+  }
   return (
     <>
       <ButtonRow weights={[1, 2]}>
         <Button
           variant="secondary"
           label={t('common.delete')}
-          onPress={() => setSheet('removal')}
+          onPress={() => setStep('removal')}
         />
         <Button
           icon={Pencil}
           label={t(
             caption ? 'editor.photos.editCaption' : 'editor.photos.addCaption',
           )}
-          onPress={() => setSheet('caption')}
+          onPress={() => setStep('caption')}
         />
       </ButtonRow>
-      {sheet === 'caption' && (
+      {step === 'caption' && (
         <CaptionSheet
           initialCaption={caption}
           onClose={text => {
-            setSheet(undefined);
+            setStep(undefined);
             if (text !== caption) {
               onCaption(text);
             }
           }}
-        />
-      )}
-      {sheet === 'removal' && (
-        <ConfirmSheet
-          destructive
-          title={t('editor.photos.removeTitle')}
-          message={t('editor.photos.removeMessage')}
-          confirmLabel={t('editor.photos.remove')}
-          onConfirm={onRemove}
-          onCancel={() => setSheet(undefined)}
         />
       )}
     </>

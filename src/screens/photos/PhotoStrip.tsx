@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto } from '../../sync/drafts/draft';
 import { spacing } from '../../theme';
+import { FailedUploadBanner } from './FailedUploadBanner';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -22,16 +23,21 @@ export function PhotoStrip({
   const [openId, setOpenId] = useState<string>();
   const openPhoto = photos.find(({ id }) => id === openId);
   return (
-    <View style={styles.strip}>
+    <>
+      <View style={styles.strip}>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            number={index + 1}
+            onPress={() => setOpenId(photo.id)}
+          />
+        ))}
+        {children}
+      </View>
       {photos.map((photo, index) => (
-        <PhotoTile
-          key={photo.id}
-          photo={photo}
-          number={index + 1}
-          onPress={() => setOpenId(photo.id)}
-        />
+        <FailedUploadBanner key={photo.id} photo={photo} number={index + 1} />
       ))}
-      {children}
       {openPhoto && (
         <PhotoViewer
           photos={photos}
@@ -41,7 +47,7 @@ export function PhotoStrip({
           onClose={() => setOpenId(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
 

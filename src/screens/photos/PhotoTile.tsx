@@ -2,23 +2,17 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { showErrorToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { joinParts } from '../../i18n/formatters';
-import {
-  usePhotoActions,
-  usePhotoUri,
-  useUploadState,
-} from '../../queries/photos';
+import { usePhotoUri, useUploadState } from '../../queries/photos';
 import type { DraftPhoto } from '../../sync/drafts/draft';
 import { colors, radii, spacing } from '../../theme';
 import { UploadStateBadge } from './UploadStateBadge';
 
-/** Three tiles fit across the narrowest phone. */
-export const TILE_SIZE = 88;
+/** Four tiles fit across a phone of 390 points. */
+export const TILE_SIZE = 81;
 
 interface Props {
   photo: DraftPhoto;
@@ -31,7 +25,6 @@ export function PhotoTile({ photo, number, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useUploadState(photo);
   const { uri, error } = usePhotoUri(photo, 'thumbnail');
-  const { retryPhoto } = usePhotoActions();
   return (
     <View style={styles.tile}>
       <Touchable
@@ -54,14 +47,6 @@ export function PhotoTile({ photo, number, onPress }: Props): ReactElement {
           {photo.caption}
         </Typography>
       ) : null}
-      {state === 'failed' && (
-        <Button
-          compact
-          variant="secondary"
-          label={t('editor.photos.retry')}
-          onPress={() => retryPhoto(photo.id).catch(showErrorToast)}
-        />
-      )}
     </View>
   );
 }
@@ -72,7 +57,7 @@ const styles = StyleSheet.create({
     minHeight: TILE_SIZE,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
-    padding: spacing.xs,
+    padding: spacing.xxs,
     borderRadius: radii.field,
     overflow: 'hidden',
     backgroundColor: colors.primaryTint,

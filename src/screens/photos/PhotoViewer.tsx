@@ -93,6 +93,7 @@ export function PhotoViewer({
       </View>
       {onChange && (
         <PhotoEditButtons
+          key={photo.id}
           caption={photo.caption}
           onCaption={caption =>
             onChange(

@@ -28,7 +28,7 @@ export function LastRecordButton({ record, onInsert }: Props): ReactElement {
     <>
       <Button
         compact
-        variant="secondary"
+        variant="link"
         icon={History}
         label={t('editor.body.lastRecord')}
         onPress={() => setIsOpen(true)}

@@ -4,7 +4,7 @@ import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { VisitRecord } from '../../../api/schema.generated';
-import { Card, Divider } from '../../../components/Card';
+import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import type { RecordContent } from '../../../domain/recordContent';
@@ -41,7 +41,7 @@ export function NotesSection({ history }: Props): ReactElement {
   return (
     <>
       <TemplatePanel history={history} onEditBody={editBody} />
-      <Card>
+      <Card style={styles.card}>
         <ContentTextField
           name="body"
           label={t('editor.body.label')}
@@ -49,6 +49,14 @@ export function NotesSection({ history }: Props): ReactElement {
           writeCount={writeCount}
           onChangeText={deselectErasedTemplates}
           style={styles.body}
+          action={
+            lastRecord && (
+              <LastRecordButton
+                record={lastRecord}
+                onInsert={text => editBody(body => appendText(body, text))}
+              />
+            )
+          }
         />
         <View style={styles.hint}>
           <Icon source={Mic} color="textMuted" size={sizes.iconSmall} />
@@ -60,13 +68,6 @@ export function NotesSection({ history }: Props): ReactElement {
             {t('editor.body.dictationHint')}
           </Typography>
         </View>
-        {lastRecord && (
-          <LastRecordButton
-            record={lastRecord}
-            onInsert={text => editBody(body => appendText(body, text))}
-          />
-        )}
-        <Divider />
         <ContentTextField
           name="handoverNote"
           label={t('editor.handover.label')}
@@ -79,7 +80,8 @@ export function NotesSection({ history }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { minHeight: 3 * sizes.control },
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  body: { minHeight: 2.5 * sizes.control },
   handover: { minHeight: sizes.control },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   hintText: { flex: 1 },

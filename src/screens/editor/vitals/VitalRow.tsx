@@ -11,15 +11,11 @@ import { stepVital, TYPICAL_VITALS } from '../../../domain/vitalInput';
 import { formatVitalValue, type VitalName } from '../../../domain/vitals';
 import { joinParts } from '../../../i18n/formatters';
 import { GRID_MAX_FONT_SCALE, sizes, spacing } from '../../../theme';
-import {
-  describeVitalError,
-  formatReading,
-  formatVitalLabel,
-} from '../describeContent';
+import { describeVitalError, formatReading } from '../describeContent';
 import { useContentField } from '../useContentField';
 import { StepButton } from './StepButton';
 
-const VALUE_MIN_WIDTH = 72;
+const VALUE_MIN_WIDTH = 64;
 
 interface Props {
   name: VitalName;
@@ -44,9 +40,7 @@ export function VitalRow({
         <View style={styles.row}>
           <View style={styles.labels}>
             <Typography variant="label">
-              {name === 'bpSys' || name === 'bpDia'
-                ? label
-                : formatVitalLabel(name)}
+              {t(`editor.vitals.rowLabel.${name}`)}
             </Typography>
             {previousValue !== null && (
               <Typography variant="caption" color="textMuted">
@@ -92,9 +86,14 @@ export function VitalRow({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingVertical: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  labels: { flex: 2 },
-  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  labels: { flexGrow: 1 },
+  stepper: { minWidth: '62%', flexDirection: 'row' },
   value: {
     flexGrow: 1,
     minWidth: VALUE_MIN_WIDTH,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Vitals } from '../../../api/schema.generated';
 import { RowsCard } from '../../../components/Card';
@@ -10,7 +10,7 @@ import { VitalRow } from './VitalRow';
 
 interface Props {
   previousVitals: Vitals;
-  /** Called when the picker has taken its last vital. */
+  /** Called once the picker has taken its last vital and has closed. */
   onComplete(): void;
 }
 
@@ -20,6 +20,16 @@ export function VitalsCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [pickerName, setPickerName] = useState<VitalName>();
+  const [completionCount, setCompletionCount] = useState(0);
+
+  // A closing sheet returns the focus to its opener, which would undo an earlier scroll.
+  const notifyComplete = useEffectEvent(onComplete);
+  useEffect(() => {
+    if (completionCount > 0) {
+      notifyComplete();
+    }
+  }, [completionCount]);
+
   return (
     <>
       <SectionTitle
@@ -44,7 +54,7 @@ export function VitalsCard({
         <VitalPicker
           initialName={pickerName}
           previousVitals={previousVitals}
-          onComplete={onComplete}
+          onComplete={() => setCompletionCount(completionCount + 1)}
           onClose={() => setPickerName(undefined)}
         />
       )}
