@@ -169,7 +169,10 @@ test("New Record in the patient's detail returns to the open editor", async ({
   await page.getByRole('link', { name: '利用者の情報' }).click();
 
   await getButton(page, '新しい記録').click();
-  await page.getByRole('dialog').getByRole('button', { name: '13:00' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: '佐藤 美咲' })
+    .click();
   await submitRecord(page);
 
   await expect(page.getByText('本日の訪問')).toBeVisible();

@@ -169,7 +169,7 @@ defineScreenshots('photos', async ({ station, openDevice, capture, t }) => {
   await submitRecord(page, t);
   await openVisit(page, undefined, t);
   await expect(
-    getButton(page, t('editor.photos.retry', { number: 1 })),
+    page.getByText(t('editor.photos.state.failed'), { exact: true }),
   ).toBeVisible();
   await jumpToSection(page, t('editor.sections.photos'));
   await capture(page, 'photo-failed');

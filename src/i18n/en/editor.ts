@@ -23,7 +23,7 @@ export const editor: typeof source = {
     endNow: 'End now',
   },
   vitals: {
-    hint: 'Tap a number to enter all',
+    hint: 'Tap a value to start',
     previous: 'Last {{value}}',
     decrease: 'Decrease {{name}}',
     increase: 'Increase {{name}}',
@@ -68,7 +68,7 @@ export const editor: typeof source = {
   },
   handover: {
     label: 'Handover',
-    placeholder: 'For whoever visits next (optional)',
+    placeholder: 'For the next visit (optional)',
   },
   billingRequired: 'Choose at least one billing item',
   saveDraft: 'Save draft',

@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    rowGap: spacing.xs,
   },
   titles: { maxWidth: '100%', minHeight: sizes.touchTarget },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

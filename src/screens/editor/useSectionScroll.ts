@@ -53,7 +53,7 @@ export function useSectionScroll(): SectionScroll {
       Math.abs(
         Math.min(getSectionOffset(heights, name), maxOffset) - contentOffset.y,
       ) < OFFSET_TOLERANCE;
-    const readingLine = contentOffset.y + layoutMeasurement.height / 3;
+    const readingLine = contentOffset.y + layoutMeasurement.height / 6;
     const sectionsAbove = SECTION_NAMES.filter(
       name => getSectionOffset(heights, name) <= readingLine,
     );

@@ -46,7 +46,7 @@ export function VitalTabs({
             role="tab"
             aria-selected={isSelected}
             aria-label={joinParts(
-              t(`common.vital.${name}`),
+              t(`editor.vitals.shortName.${name}`),
               formatReading(name, value),
             )}
             onPress={() => onSelect(name)}
