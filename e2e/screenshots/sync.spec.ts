@@ -1,0 +1,88 @@
+import { getTab, openSetting } from '../support/accountActions';
+import {
+  applyBilling,
+  getButton,
+  openVisit,
+  recordVisit,
+  submitRecord,
+  takePhoto,
+  typeBody,
+} from '../support/editorActions';
+import { getInstant } from '../support/editorData';
+import { expect } from '../support/fixtures';
+import {
+  getIdleBadge,
+  getWaitingBadge,
+  listStorageKeys,
+  waitUntilCached,
+} from '../support/syncActions';
+import { defineScreenshots } from './capture';
+
+const BODY = '意識清明、会話良好。仙骨部に発赤あり。';
+const LONG_NAME = '長曽我部 アレクサンドラ・エリザベス・マーガレット美智子';
+
+defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
+  const patients = [];
+  const visits = [];
+  for (const [index, name] of [
+    '山田 花子',
+    '伊藤 茂',
+    LONG_NAME,
+    '渡辺 トミ',
+  ].entries()) {
+    const patient = await station.createPatient({ name });
+    patients.push(patient);
+    visits.push(
+      await station.createVisit(patient, {
+        start: getInstant(9 + index * 2, 0),
+      }),
+    );
+  }
+  const { page, setOnline } = await openDevice(station.nurse);
+  const settingsTab = getTab(page, t('common.tabs.Settings'));
+  await waitUntilCached(page, ...patients);
+
+  await openSetting(page, t('auth.signOut'), t('common.tabs.Settings'));
+  await capture(page, 'sync-sign-out');
+  await getButton(page, t('common.cancel')).click();
+  await setOnline(false);
+  await expect(getIdleBadge(page, 'offline', t)).toBeVisible();
+  await capture(page, 'sync-outbox-empty-offline');
+
+  await getTab(page, t('common.tabs.Home')).click();
+  await openVisit(page, '山田 花子', t);
+  await typeBody(page, BODY, t);
+  await takePhoto(page, t);
+  await applyBilling(page, t);
+  await submitRecord(page, t);
+  await recordVisit(page, BODY, '伊藤 茂', t);
+  await recordVisit(page, BODY, LONG_NAME, t);
+  await openVisit(page, '渡辺 トミ', t);
+  await typeBody(page, BODY, t);
+  await expect.poll(() => listStorageKeys(page, '/draft/')).toHaveLength(1);
+  await page.reload();
+  await expect(getWaitingBadge(page, 3, t)).toBeVisible();
+  await capture(page, 'sync-home-waiting');
+  await settingsTab.click();
+  await capture(page, 'sync-outbox-waiting');
+
+  await station.submitRecord(visits[1]!);
+  await page.route('**/api/records', route =>
+    route.request().postDataJSON().visitId === visits[1]!.id
+      ? route.continue()
+      : route.abort(),
+  );
+  await setOnline(true);
+  const attentionRow = page.getByRole('button', {
+    name: t('sync.failure.conflict'),
+  });
+  await expect(attentionRow).toBeVisible();
+  await capture(page, 'sync-outbox-attention');
+  await attentionRow.click();
+  await capture(page, 'sync-attention-sheet');
+  await getButton(page, t('sync.attention.discard')).click();
+  await capture(page, 'sync-discard-sheet');
+  await getButton(page, t('sync.attention.discardConfirm')).click();
+  await getButton(page, t('auth.signOut')).click();
+  await capture(page, 'sync-sign-out-unsent');
+});
