@@ -35,3 +35,13 @@ export function isTransientError(error: unknown): boolean {
     ? error.status === 429 || error.status >= 500
     : error instanceof UnreachableError;
 }
+
+/** Returns whether the server refused the session's token, whatever the request was. */
+export function isSessionRejection(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    ['unauthenticated', 'deactivated', 'unknown_account'].includes(
+      error.body.code,
+    )
+  );
+}

@@ -52,7 +52,8 @@ export function usePhotoUri(
           ).then(base64 => `data:image/jpeg;base64,${base64}`),
     placeholderData: (previousUri, previousQuery) =>
       previousQuery?.queryKey[1] === id ? previousUri : undefined,
-    staleTime: 'static',
+    // An image never changes, but one that is missing must load after a reconnect.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: IMAGE_GC_TIME_MS,
   });
   return { uri: data, error, refetch };

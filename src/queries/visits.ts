@@ -197,7 +197,7 @@ export function useBatchUpdateVisits(): UseMutationResult<
           }),
         ),
       );
-      await account.storeReceipt({ type: 'visits', visits });
+      await account.refresher.applyReceipt({ type: 'visits', visits });
       return visits;
     },
   });

@@ -1,19 +1,21 @@
 import { createApiClient, type ApiClient } from '../api/client';
-import { ApiError, UnreachableError, type StorageError } from '../api/errors';
+import {
+  isSessionRejection,
+  UnreachableError,
+  type ApiError,
+  type StorageError,
+} from '../api/errors';
 import type { Event as LiveEvent, Profile } from '../api/schema.generated';
 import type { Services, Unsubscribe } from '../services/types';
 import { Cache, readStoredCache } from './cache/cache';
-import { isAffected } from './cache/changes';
 import { CachedQueries } from './cache/queries';
-import { listReceiptChanges, storeReceipt } from './cache/receipts';
 import { Refresher } from './cache/refresher';
-import { findCachedPatient } from './cache/scope';
 import { Connectivity } from './connectivity';
 import { createPendingRecord } from './drafts/pendingRecord';
 import { RecordWriter } from './drafts/recordWriter';
 import { LiveEvents } from './liveEvents';
 import { Observable } from './observable';
-import { sendItem, type Receipt } from './outbox/requests';
+import { sendItem } from './outbox/requests';
 import { Sender } from './outbox/sender';
 import { PhotoStore } from './photoStore';
 import {
@@ -30,15 +32,6 @@ interface AccountOptions {
   token: string;
   /** Called when the server no longer accepts `token`. */
   onRejected(error: ApiError): void;
-}
-
-export function isSessionRejection(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    ['unauthenticated', 'deactivated', 'unknown_account'].includes(
-      error.body.code,
-    )
-  );
 }
 
 /** One signed-in staff member's data: wires the cache, the outbox and live events together. */
@@ -89,7 +82,7 @@ export class Account {
       clock,
       workStore,
       sendItem: item => sendItem(this.api, this.photoStore, item),
-      storeReceipt: receipt => this.storeReceipt(receipt),
+      storeReceipt: receipt => this.refresher.applyReceipt(receipt),
       checkReachability: () => this.connectivity.checkReachability(),
       onStorageError,
     });
@@ -99,12 +92,9 @@ export class Account {
       workStore,
       predictRecord: (draft, status) =>
         createPendingRecord(draft, status, {
+          cache: this.cache,
+          queries: this.queries,
           profile: this.getProfile(),
-          patient: findCachedPatient(this, draft.visit.patientId)?.data,
-          billingCodes: this.cache.readData(this.queries.billingCodes) ?? [],
-          storedRecord: this.cache
-            .readData(this.queries.getRecentRecordsQuery(draft.visit.patientId))
-            ?.find(({ id }) => id === draft.recordId),
           timeMs: clock.getTime(),
         }),
     });
@@ -167,19 +157,6 @@ export class Account {
     this.sender.stop();
     this.refresher.stop();
     this.liveEvents.disconnect();
-  }
-
-  /** Updates the cache from the server's answer to a write, then refetches what it affects. */
-  async storeReceipt(receipt: Receipt): Promise<void> {
-    const changes = listReceiptChanges(receipt);
-    // A response that is already on its way would overwrite the receipt with older data.
-    await this.cache.queryClient.cancelQueries({
-      predicate: ({ queryKey }) =>
-        changes.some(change => isAffected(this, queryKey, change)),
-    });
-    storeReceipt(this, receipt);
-    changes.forEach(change => this.refresher.reportChange(change));
-    await this.cache.waitUntilWritten();
   }
 
   private resume(): void {

@@ -1,9 +1,9 @@
 import { createApiClient, type ApiClient } from '../api/client';
-import type { ApiError } from '../api/errors';
+import { isSessionRejection, type ApiError } from '../api/errors';
 import { getData } from '../api/responses';
 import type { Profile } from '../api/schema.generated';
 import type { Services } from '../services/types';
-import { isSessionRejection, openAccount, type Account } from './account';
+import { openAccount, type Account } from './account';
 import { readStoredCache } from './cache/cache';
 import { Observable } from './observable';
 import { countUnsentWork, type UnsentWork } from './outbox/summary';
@@ -20,11 +20,11 @@ import {
   openEncryptedStorage,
 } from './storage/encryptedStorage';
 import { TaskQueue } from './taskQueue';
-import { loadWorkStore } from './workStore';
+import { loadWorkStore, type Work } from './workStore';
 
 export type SessionState =
   | { status: 'loading' }
-  /** `isExpired`: the session ended without a sign-out, and unsent work is waiting for the next sign-in. */
+  /** `isExpired`: the session ended without a sign-out, so any unsent work waits for the next sign-in. */
   | { status: 'signedOut'; isExpired: boolean }
   /** The token is valid but belongs to no agency. `api` carries it, for accepting an invitation. */
   | { status: 'unknownAccount'; api: ApiClient }
@@ -182,17 +182,21 @@ export class Session {
     await deleteSessionToken(this.services);
     this.stored = { staffId, isDeactivated: true };
     await this.clearCache();
+    const work = staffId
+      ? await this.loadWork(staffId)
+      : { items: [], drafts: [] };
+    return { status: 'deactivated', unsentWork: countUnsentWork(work) };
+  }
+
+  /** An open store is not loaded a second time, since an editor may still be writing to it. */
+  private async loadWork(staffId: string): Promise<Work> {
     const workStore =
-      staffId &&
-      (this.account?.queries.staffId === staffId
+      this.account?.queries.staffId === staffId
         ? this.account.workStore
         : await loadWorkStore(
             await openEncryptedStorage(this.services, staffId),
-          ));
-    const work = workStore
-      ? workStore.work.getValue()
-      : { items: [], drafts: [] };
-    return { status: 'deactivated', unsentWork: countUnsentWork(work) };
+          );
+    return workStore.work.getValue();
   }
 
   private async clearCache(): Promise<void> {

@@ -7,8 +7,8 @@ export const sync = {
   outbox: {
     title: '送信待ち',
     emptyTitle: '送信待ちはありません',
-    emptyOnline: '提出した記録と予定の変更は、すべて届いています',
-    emptyOffline: 'オフラインでも記録できます。電波が戻ると自動で送信します',
+    emptyOnline: '提出した記録はすべて届いています',
+    emptyOffline: 'オフラインでも記録できます',
     entry: '{{patientName}}さんの{{content}}',
     visit: '予定',
     record: '記録',
@@ -47,7 +47,7 @@ export const sync = {
   },
   signOut: {
     title: 'サインアウトしますか？',
-    message: 'この端末に保存されている利用者の情報を消去します。',
+    message: 'この端末にある利用者の情報を消去します。',
     unsentMessage:
       'まだ送信されていない内容があります。サインアウトすると消去され、元には戻せません。',
     waiting: '送信待ち {{value}}件',

@@ -1,9 +1,11 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { isTransientError } from '../../api/errors';
 import type { Clock } from '../../services/types';
+import type { Receipt } from '../outbox/requests';
 import type { WorkStore } from '../workStore';
 import { isAffected, type Change } from './changes';
 import type { QueryDefinition } from './queries';
+import { listReceiptChanges, storeReceipt } from './receipts';
 import {
   listPatientQueries,
   listReferenceQueries,
@@ -53,6 +55,19 @@ export class Refresher {
   reportChange(change: Change): void {
     this.pendingChanges.push(change);
     void this.refetchChanges();
+  }
+
+  /** Updates the cache from the server's answer to a write, then refetches what the write affects. */
+  async applyReceipt(receipt: Receipt): Promise<void> {
+    const { cache } = this.options;
+    const changes = listReceiptChanges(receipt);
+    // A response that is already on its way would overwrite the receipt with older data.
+    await cache.queryClient.cancelQueries({
+      predicate: this.matchChanges(changes),
+    });
+    storeReceipt(this.options, receipt);
+    changes.forEach(change => this.reportChange(change));
+    await cache.waitUntilWritten();
   }
 
   /** Recovers from missed events, without downloading every cached patient again. */
@@ -130,6 +145,13 @@ export class Refresher {
     );
   }
 
+  private matchChanges(
+    changes: Change[],
+  ): (query: { queryKey: QueryKey }) => boolean {
+    return ({ queryKey }) =>
+      changes.some(change => isAffected(this.options, queryKey, change));
+  }
+
   private async refetchChanges(): Promise<void> {
     if (this.isRefetching) {
       return;
@@ -137,10 +159,8 @@ export class Refresher {
     this.isRefetching = true;
     let intervalMs = MIN_COALESCING_INTERVAL_MS;
     while (this.pendingChanges.length > 0 && !this.isStopped) {
-      const changes = this.pendingChanges;
+      const isChanged = this.matchChanges(this.pendingChanges);
       this.pendingChanges = [];
-      const isChanged = ({ queryKey }: { queryKey: QueryKey }): boolean =>
-        changes.some(change => isAffected(this.options, queryKey, change));
       this.markOutdated(this.updateAllowlist().filter(isChanged));
       await Promise.all([
         this.refetchQueries(isChanged).then(() => {

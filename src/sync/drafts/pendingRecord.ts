@@ -1,32 +1,34 @@
 import type {
-  BillingCode,
   BillingFacts,
-  Patient,
   Profile,
   VisitRecord,
 } from '../../api/schema.generated';
 import { createBillingFacts } from '../../domain/billing/facts';
 import { toIsoString } from '../../domain/calendar';
+import { findCachedPatient, type CacheContext } from '../cache/scope';
 import type { Draft } from './draft';
 
 export type SaveStatus = 'draft' | 'submitted';
 
-interface Context {
+interface Context extends CacheContext {
   profile: Profile;
-  patient: Patient | undefined;
-  billingCodes: BillingCode[];
-  storedRecord: VisitRecord | undefined;
   timeMs: number;
 }
 
-function predictBillingFacts({
-  profile,
-  patient,
-  storedRecord,
-}: Context): BillingFacts | null {
-  const currentFacts =
-    patient && createBillingFacts(patient, profile, profile.agency);
-  return storedRecord?.billingFacts ?? currentFacts ?? null;
+/** The server copies the facts at the first submission, and keeps them afterwards. */
+function predictBillingFacts(
+  { recordId, visit }: Draft,
+  context: Context,
+): BillingFacts | null {
+  const { cache, queries, profile } = context;
+  const storedFacts = cache
+    .readData(queries.getRecentRecordsQuery(visit.patientId))
+    ?.find(({ id }) => id === recordId)?.billingFacts;
+  const patient = findCachedPatient(context, visit.patientId)?.data;
+  return (
+    storedFacts ??
+    (patient ? createBillingFacts(patient, profile, profile.agency) : null)
+  );
 }
 
 /** Predicts the record that the server will store for `draft`. */
@@ -37,6 +39,7 @@ export function createPendingRecord(
 ): VisitRecord {
   const { recordId, visit, content } = draft;
   const updatedAt = toIsoString(context.timeMs);
+  const billingCodes = context.cache.readData(context.queries.billingCodes);
   const isSubmitted = status === 'submitted';
   return {
     ...content,
@@ -48,7 +51,7 @@ export function createPendingRecord(
     visitType: visit.visitType,
     status,
     billingEntries: content.billingEntries.map(({ code, quantity }) => {
-      const billingCode = context.billingCodes.find(row => row.code === code);
+      const billingCode = billingCodes?.find(row => row.code === code);
       return {
         id: `${recordId}/${code}`,
         recordId,
@@ -60,7 +63,7 @@ export function createPendingRecord(
       };
     }),
     billingFacts: isSubmitted
-      ? (content.billingFacts ?? predictBillingFacts(context))
+      ? (content.billingFacts ?? predictBillingFacts(draft, context))
       : null,
     photos: [],
     voiding: null,

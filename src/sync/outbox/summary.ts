@@ -52,12 +52,13 @@ export interface OutboxEntry {
   isDiscardable: boolean;
 }
 
+/** Returns the entries that need attention first, then the oldest. */
 export function listOutboxEntries(
   work: Work,
   retryTimes: Record<string, number>,
 ): OutboxEntry[] {
   const visits = new Map(work.items.map(({ visit }) => [visit.id, visit]));
-  return [...visits.values()].map(visit => {
+  const entries = [...visits.values()].map(visit => {
     const items = work.items.filter(item => item.visit.id === visit.id);
     const attentionItem = items.find(item => item.needsAttention);
     const failedItem = attentionItem ?? items.find(item => item.lastError);
@@ -73,4 +74,7 @@ export function listOutboxEntries(
         attentionItem !== undefined && isDiscardable(work, attentionItem),
     };
   });
+  return entries.sort(
+    (a, b) => Number(!a.attentionItem) - Number(!b.attentionItem),
+  );
 }

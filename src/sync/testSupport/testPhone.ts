@@ -10,6 +10,11 @@ import type { Draft } from '../drafts/draft';
 import { Observable } from '../observable';
 import { Session } from '../session';
 
+interface AppProcess {
+  session: Session;
+  isKilled: boolean;
+}
+
 /** A phone in memory. Its storage, keychain and photo files outlive the app's process. */
 export class TestPhone {
   readonly values = new Map<string, string>();
@@ -20,7 +25,7 @@ export class TestPhone {
   failsReads = false;
   /** Storage writes fail once this many more have succeeded. */
   remainingWriteCount = Infinity;
-  private process: { session: Session; isKilled: boolean } | undefined;
+  private process: AppProcess | undefined;
 
   constructor(
     private readonly apiBaseUrl: string,
@@ -49,9 +54,9 @@ export class TestPhone {
   async startApp(token?: string): Promise<void> {
     this.killApp();
     this.remainingWriteCount = Infinity;
-    const process = {
+    const process: AppProcess = {
       session: new Session(this.createServices(() => process.isKilled)),
-      isKilled: false as boolean,
+      isKilled: false,
     };
     this.process = process;
     await (token ? this.session.signIn(token) : this.session.refreshProfile());
