@@ -14,7 +14,10 @@ beforeEach(async () => {
 
 async function queueRecord(status: 'draft' | 'submitted') {
   await scenario.saveDraft(
-    await scenario.phone.editRecord(scenario.visit, { billingEntries }),
+    await scenario.phone.editRecord(scenario.visit, {
+      billingEntries,
+      startedAt: scenario.visit.start,
+    }),
     status,
   );
   return scenario.phone.work.items;
