@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 0,
     padding: spacing.md,
+    paddingRight: spacing.xs,
   },
 });
