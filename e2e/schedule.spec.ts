@@ -91,6 +91,16 @@ test.describe('dragging a visit at 11:00', () => {
       .toEqual(['1/14（水）11:00']);
   });
 
+  test('does not open the form after a short move', async ({ openSchedule }) => {
+    const { page } = await openSchedule();
+
+    await startDrag(page, getVisitTile(page, '山田 花子'), { minutes: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('button', { name: '元に戻す' })).toBeVisible();
+    await expect(page.getByRole('button', { name: '保存する' })).toBeHidden();
+  });
+
   test('warns of a clash before the drop', async ({
     station,
     openSchedule,

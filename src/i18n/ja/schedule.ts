@@ -11,7 +11,7 @@ export const schedule = {
   hasClash: '重なりあり',
   queued: '保存しました。電波が戻ると送信します',
   onlineOnly: 'まとめての変更は、電波の届く場所で行えます。',
-  partial: 'この端末に保存されている予定だけを表示しています',
+  partial: '端末にある予定だけを表示中です',
   discardRefused: '送信できなかった変更を取り消す',
   refused: '{{name}}さんの予定を送信できませんでした',
   warnings: {

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarSheet } from '../../components/CalendarSheet';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -10,6 +10,9 @@ import { getHolidayName } from '../../domain/holidays';
 import { getLanguage } from '../../i18n';
 import { formatLongDate, joinParts } from '../../i18n/formatters';
 import { GRID_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+
+/** At the normal font size. With less room than this, a wrapping header moves the next control down. */
+const MIN_DATE_WIDTH = 140;
 
 interface Props {
   date: string;
@@ -25,6 +28,7 @@ export function DatePickerButton({
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const fullCaption = joinParts(caption, getHolidayName(date)?.[getLanguage()]);
   return (
@@ -33,7 +37,7 @@ export function DatePickerButton({
         testID="date-picker"
         accessibilityHint={t('common.calendar.title')}
         onPress={() => setIsCalendarOpen(true)}
-        style={styles.button}
+        style={[styles.button, { flexBasis: MIN_DATE_WIDTH * fontScale }]}
       >
         {fullCaption !== '' && (
           <Typography
@@ -70,7 +74,7 @@ export function DatePickerButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   date: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import { ColumnView } from './timeline/ColumnView';
 import { DraggableVisit } from './timeline/DraggableVisit';
 import { DragPreview } from './timeline/DragPreview';
 import type { DragTarget } from './timeline/dragState';
-import { HOUR_LABEL_WIDTH } from './timeline/layout';
+import { getTileVariant, HOUR_LABEL_WIDTH } from './timeline/layout';
 import { StaffColumnHeader } from './timeline/StaffColumnHeader';
 import { Timeline } from './timeline/Timeline';
 import { useTimelineScroll } from './timeline/useTimelineScroll';
@@ -19,7 +19,7 @@ import { useVisitDrag } from './timeline/useVisitDrag';
 import { useVisitMove } from './useVisitMove';
 import { VisitTile } from './VisitTile';
 
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 128;
 /** Makes an empty slot, and a visit of the same length, one touch target tall. */
 const MINUTE_HEIGHT = sizes.touchTarget / SLOT_INTERVAL_MIN;
 
@@ -103,7 +103,7 @@ export function DayView({
                   onDrop={dropVisit}
                 />
               ) : (
-                <VisitTile visit={block.visit} variant="day" />
+                <VisitTile visit={block.visit} variant={getTileVariant(block, scale)} />
               )
             }
           />

@@ -12,6 +12,7 @@ import { QueryPlaceholder } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { Typography } from '../../components/Typography';
+import { listScheduledStaffIds } from '../../domain/schedule/roster';
 import { isVisitOpen, toBatchItem } from '../../domain/schedule/visit';
 import { describeError } from '../../i18n/errorMessages';
 import { formatShortDate, joinParts } from '../../i18n/formatters';
@@ -70,7 +71,7 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
   const [selectedTargetId, setTargetId] = useState<string>();
 
   const openVisits = (visitsQuery.data ?? []).filter(isVisitOpen);
-  const sourceIds = [...new Set(openVisits.map(visit => visit.staffId))];
+  const sourceIds = listScheduledStaffIds(profile.id, staff, openVisits).filter(id => openVisits.some(visit => visit.staffId === id));
   const sourceId =
     sourceIds.find(id => id === selectedSourceId) ?? sourceIds[0];
   const targetIds = staff

@@ -50,7 +50,7 @@ interface NarrowProps {
   hasClash: boolean;
 }
 
-/** The family name and a mark, for a seventh of the screen's width. */
+/** The family name and a mark, for a tile too narrow for `VisitCaption`. */
 export function NarrowVisitCaption({
   visit,
   showsStart,
@@ -63,7 +63,9 @@ export function NarrowVisitCaption({
   const textProps = {
     variant: 'badge',
     color: foreground,
-    numberOfLines: 1,
+    // Beside another visit in a timeline, the name runs downward.
+    numberOfLines: showsStart ? 1 : 3,
+    centered: true,
     ellipsizeMode: 'clip',
     allowFontScaling: false,
   } as const;

@@ -18,14 +18,14 @@ function ignoreLongPress(): void {}
 
 interface Props {
   visit: Visit;
-  /** `day` fills a wide column; `week` and `roster` fill a seventh of the screen, and `roster` adds the start. */
-  variant: 'day' | 'week' | 'roster';
+  /** `wide` and `narrow` fill a timeline's block. `roster` is narrow, sizes itself and adds the start. */
+  variant: 'wide' | 'narrow' | 'roster';
   /** Shown as a mark, for a layout that does not show the overlap itself. */
   hasClash?: boolean;
   isDraggable?: boolean;
 }
 
-/** A visit in the schedule. It fills its parent and opens the visit form. */
+/** A visit in the schedule. It opens the visit form. */
 export function VisitTile({
   visit,
   variant,
@@ -61,7 +61,7 @@ export function VisitTile({
         hasClash && styles.clashing,
       ]}
     >
-      {variant === 'day' ? (
+      {variant === 'wide' ? (
         <VisitCaption visit={visit} />
       ) : (
         <NarrowVisitCaption

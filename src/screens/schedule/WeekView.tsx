@@ -40,7 +40,7 @@ export function WeekView({ date, staffId, visits }: Props): ReactElement {
           column={column}
           scale={scale}
           renderBlock={block => (
-            <VisitTile visit={block.visit} variant="week" />
+            <VisitTile visit={block.visit} variant="narrow" />
           )}
         />
       ))}

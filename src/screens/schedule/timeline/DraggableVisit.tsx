@@ -12,7 +12,7 @@ import {
   type DragState,
   type DragTarget,
 } from './dragState';
-import { TIMELINE_PADDING } from './layout';
+import { getTileVariant, TIMELINE_PADDING } from './layout';
 
 const LONG_PRESS_DURATION_MS = MAX_TAP_DURATION_MS + 50;
 
@@ -90,7 +90,7 @@ export function DraggableVisit({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.fill, isDragged && styles.gap]}>
         <View style={[styles.fill, isDragged && styles.hidden]}>
-          <VisitTile visit={visit} variant="day" isDraggable />
+          <VisitTile visit={visit} variant={getTileVariant(block, scale)} isDraggable />
         </View>
       </View>
     </GestureDetector>

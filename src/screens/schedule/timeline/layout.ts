@@ -5,6 +5,8 @@ export const HOUR_LABEL_WIDTH = 52;
 /** Room for the first hour's label, which is centered on its rule. */
 export const TIMELINE_PADDING = spacing.lg;
 
+const MIN_WIDE_TILE_WIDTH = 100;
+
 /** One staff member's visits on one date. */
 export interface TimelineColumn {
   date: string;
@@ -16,4 +18,8 @@ export interface TimelineColumn {
 export interface TimelineScale {
   minuteHeight: number;
   columnWidth: number;
+}
+
+export function getTileVariant(block: VisitBlock, scale: TimelineScale): 'wide' | 'narrow' {
+  return scale.columnWidth / block.laneCount < MIN_WIDE_TILE_WIDTH ? 'narrow' : 'wide';
 }
