@@ -91,7 +91,9 @@ test.describe('dragging a visit at 11:00', () => {
       .toEqual(['1/14（水）11:00']);
   });
 
-  test('does not open the form after a short move', async ({ openSchedule }) => {
+  test('does not open the form after a short move', async ({
+    openSchedule,
+  }) => {
     const { page } = await openSchedule();
 
     await startDrag(page, getVisitTile(page, '山田 花子'), { minutes: 10 });

@@ -50,7 +50,9 @@ defineScreenshots('schedule', async ({ station, openDevice, capture, t }) => {
   await selectOption(page, t('schedule.scope.all'));
   await getVisitTile(page, '小林 清').first().waitFor();
   await capture(page, 'schedule-week-all-staff');
-  await page.getByTestId('week-roster').evaluate(list => { list.scrollTop = 700; });
+  await page.getByTestId('week-roster').evaluate(list => {
+    list.scrollTop = 700;
+  });
   await capture(page, 'schedule-week-all-staff-scrolled');
   await selectOption(page, t('schedule.period.day'));
   await capture(page, 'schedule-day-all-staff');
@@ -130,14 +132,20 @@ defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
   await capture(page, 'visit-queued-conflict');
 });
 
-defineScreenshots('future visits', async ({ station, openDevice, capture, t }) => {
-  await scheduleVisit(station, '山田 花子', '13:00', { repeatWeeks: 8 });
-  const { page } = await openDevice(station.nurse, startClockAt(parseTime('8:00')));
-  await page.getByRole('tab', { name: t('common.tabs.Patients') }).click();
-  await pressButton(page, /^山田 花子/);
-  await pressButton(page, t('common.edit'));
-  await selectOption(page, t('patients.status.hospitalized'));
-  await pressButton(page, t('common.save'));
-  await page.getByText(t('schedule.cancelFuture.title')).waitFor();
-  await capture(page, 'visit-cancel-future');
-});
+defineScreenshots(
+  'future visits',
+  async ({ station, openDevice, capture, t }) => {
+    await scheduleVisit(station, '山田 花子', '13:00', { repeatWeeks: 8 });
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(parseTime('8:00')),
+    );
+    await page.getByRole('tab', { name: t('common.tabs.Patients') }).click();
+    await pressButton(page, /^山田 花子/);
+    await pressButton(page, t('common.edit'));
+    await selectOption(page, t('patients.status.hospitalized'));
+    await pressButton(page, t('common.save'));
+    await page.getByText(t('schedule.cancelFuture.title')).waitFor();
+    await capture(page, 'visit-cancel-future');
+  },
+);

@@ -74,7 +74,12 @@ export function DatePickerButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   date: { flexShrink: 1 },
 });

@@ -103,7 +103,10 @@ export function DayView({
                   onDrop={dropVisit}
                 />
               ) : (
-                <VisitTile visit={block.visit} variant={getTileVariant(block, scale)} />
+                <VisitTile
+                  visit={block.visit}
+                  variant={getTileVariant(block, scale)}
+                />
               )
             }
           />

@@ -71,7 +71,9 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
   const [selectedTargetId, setTargetId] = useState<string>();
 
   const openVisits = (visitsQuery.data ?? []).filter(isVisitOpen);
-  const sourceIds = listScheduledStaffIds(profile.id, staff, openVisits).filter(id => openVisits.some(visit => visit.staffId === id));
+  const sourceIds = listScheduledStaffIds(profile.id, staff, openVisits).filter(
+    id => openVisits.some(visit => visit.staffId === id),
+  );
   const sourceId =
     sourceIds.find(id => id === selectedSourceId) ?? sourceIds[0];
   const targetIds = staff

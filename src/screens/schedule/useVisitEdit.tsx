@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { Visit } from '../../api/schema.generated';
@@ -9,6 +9,7 @@ import { getEditableFields, toBatchItem } from '../../domain/schedule/visit';
 import { i18n } from '../../i18n';
 import { useBatchUpdateVisits, useVisitWriter } from '../../queries/visits';
 import type { VisitOutcome } from '../../sync/visitWriter';
+import { usePrompt } from '../patients/form/usePrompt';
 import {
   ConflictActions,
   VisitComparison,
@@ -20,10 +21,6 @@ import {
 export type EditResult = 'sent' | 'queued' | 'discarded' | 'dismissed';
 
 export type SaveEdit = (edit: VisitEdit) => Promise<EditResult>;
-
-interface PendingChoice extends VisitConflict {
-  resolve(choice: ConflictChoice | undefined): void;
-}
 
 /** Shows `sentMessage`, or that the write waits for a signal. */
 export function showSaveToast(result: EditResult, sentMessage: string): void {
@@ -51,7 +48,10 @@ export function useVisitEdit(): {
   const { t } = useTranslation();
   const visitWriter = useVisitWriter();
   const batchUpdate = useBatchUpdateVisits();
-  const [pendingChoice, setPendingChoice] = useState<PendingChoice>();
+  const [prompt, requestChoice] = usePrompt<
+    VisitConflict,
+    ConflictChoice | undefined
+  >();
 
   async function writeEdit(
     edit: VisitEdit,
@@ -78,10 +78,7 @@ export function useVisitEdit(): {
     let outcome = await writeEdit(edit, edit.original);
     while (outcome.type === 'conflict') {
       const { visit, storedVisit } = outcome;
-      const choice = await new Promise<ConflictChoice | undefined>(resolve =>
-        setPendingChoice({ visit, storedVisit, resolve }),
-      );
-      setPendingChoice(undefined);
+      const choice = await requestChoice({ visit, storedVisit });
       if (!choice) {
         return 'dismissed';
       }
@@ -94,18 +91,18 @@ export function useVisitEdit(): {
     return outcome.type;
   }
 
-  const conflictSheet = pendingChoice && (
+  const conflictSheet = prompt && (
     <Sheet
       title={t('schedule.stale.title')}
-      onClose={() => pendingChoice.resolve(undefined)}
+      onClose={() => prompt.resolve(undefined)}
       footer={
         <ConflictActions
-          storedVisit={pendingChoice.storedVisit}
-          onChoose={pendingChoice.resolve}
+          storedVisit={prompt.question.storedVisit}
+          onChoose={prompt.resolve}
         />
       }
     >
-      <VisitComparison {...pendingChoice} />
+      <VisitComparison {...prompt.question} />
     </Sheet>
   );
   return { saveEdit, conflictSheet };

@@ -90,7 +90,11 @@ export function DraggableVisit({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.fill, isDragged && styles.gap]}>
         <View style={[styles.fill, isDragged && styles.hidden]}>
-          <VisitTile visit={visit} variant={getTileVariant(block, scale)} isDraggable />
+          <VisitTile
+            visit={visit}
+            variant={getTileVariant(block, scale)}
+            isDraggable
+          />
         </View>
       </View>
     </GestureDetector>

@@ -20,6 +20,11 @@ export interface TimelineScale {
   columnWidth: number;
 }
 
-export function getTileVariant(block: VisitBlock, scale: TimelineScale): 'wide' | 'narrow' {
-  return scale.columnWidth / block.laneCount < MIN_WIDE_TILE_WIDTH ? 'narrow' : 'wide';
+export function getTileVariant(
+  block: VisitBlock,
+  scale: TimelineScale,
+): 'wide' | 'narrow' {
+  return scale.columnWidth / block.laneCount < MIN_WIDE_TILE_WIDTH
+    ? 'narrow'
+    : 'wide';
 }
