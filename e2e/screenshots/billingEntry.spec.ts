@@ -13,7 +13,9 @@ import { expect } from '../support/fixtures';
 import { getToday } from '../support/station';
 import { defineScreenshots } from './capture';
 
+/** Scrolls on the smallest phone, so that the section stays in view as the capture enlarges it. */
 async function showBillingSection(page: Page, t) {
+  await page.setViewportSize({ width: 320, height: 568 });
   await getButton(page, t('billing.section.choose'))
     .or(getButton(page, t('billing.section.change')))
     .waitFor();

@@ -5,7 +5,7 @@ export const billing = {
   revision: '{{revision}}年度改定',
   total: '合計',
   totalOfItems: '合計（{{itemCount}}件）',
-  quantityOf: '{{name}}×{{quantity}}',
+  quantityOf: '{{name}} ×{{quantity}}',
   andMore: '{{name}} ほか{{itemCount}}件',
   noItems: '算定項目はありません',
   notice: {

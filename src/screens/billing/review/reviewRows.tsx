@@ -167,9 +167,8 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
 });
