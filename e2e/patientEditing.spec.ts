@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getData } from '../dev/client/apiClient';
-import type { Patient } from '../src/api/schema.generated';
+import type { Patient, PatientInput } from '../src/api/schema.generated';
 import { addDays, createInstant } from '../src/domain/calendar';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import {
   getField,
   getStoredPatient,
@@ -19,21 +19,34 @@ async function openEditForm(page: Page, patient: Patient) {
   await expect(getField(page, '氏名')).toHaveValue(patient.name);
 }
 
+const test = base.extend<{
+  /** Creates a patient, and opens their form on the nurse's phone. */
+  startEditing(
+    overrides?: Partial<PatientInput>,
+  ): Promise<{ page: Page; patient: Patient }>;
+}>({
+  startEditing: ({ station, openDevice }, provide) =>
+    provide(async overrides => {
+      const patient = await station.createPatient(overrides);
+      const { page } = await openDevice(station.nurse);
+      await openEditForm(page, patient);
+      return { page, patient };
+    }),
+});
+
 function expectDetailScreen(page: Page) {
   return expect(page.getByRole('button', { name: '新しい記録' })).toBeVisible();
 }
 
 test('cleared fields stay cleared after a reload', async ({
   station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient({
+  const { page, patient } = await startEditing({
     notes: '鍵は玄関横',
     careLevel: '要介護3',
     instructionEnd: '2027-01-22',
   });
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
 
   await getField(page, '備考').clear();
   await getField(page, '指示期間の終了日').clear();
@@ -51,14 +64,8 @@ test('cleared fields stay cleared after a reload', async ({
   });
 });
 
-test("a nurse is not offered the admin's fields", async ({
-  station,
-  openDevice,
-}) => {
-  const patient = await station.createPatient();
-  const { page } = await openDevice(station.nurse);
-
-  await openEditForm(page, patient);
+test("a nurse is not offered the admin's fields", async ({ startEditing }) => {
+  const { page } = await startEditing();
 
   await expect(getField(page, '利用者番号')).toBeHidden();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
@@ -66,11 +73,9 @@ test("a nurse is not offered the admin's fields", async ({
 
 test("saving keeps a colleague's change to other fields", async ({
   station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient();
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
+  const { page, patient } = await startEditing();
   await getField(page, '備考').fill('犬に注意');
   await updatePatient(station, patient, {
     allergies: '卵',
@@ -89,11 +94,9 @@ test("saving keeps a colleague's change to other fields", async ({
 
 test('the user chooses for each field that a colleague also changed', async ({
   station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient();
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
+  const { page, patient } = await startEditing();
   await getField(page, '備考').fill('犬に注意');
   await getField(page, 'アレルギー').fill('そば');
   await updatePatient(station, patient, { allergies: '卵', notes: '猫に注意' });
@@ -111,11 +114,9 @@ test('the user chooses for each field that a colleague also changed', async ({
 
 test('leaving a conflict unresolved keeps the input and stores nothing', async ({
   station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient();
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
+  const { page, patient } = await startEditing();
   await getField(page, '備考').fill('犬に注意');
   const expected = await updatePatient(station, patient, { notes: '猫に注意' });
 
@@ -128,14 +129,11 @@ test('leaving a conflict unresolved keeps the input and stores nothing', async (
 });
 
 test('an instruction that ends before it starts is refused', async ({
-  station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient({
+  const { page } = await startEditing({
     instructionStart: '2027-01-10',
   });
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
   await getField(page, '指示期間の終了日').fill('2027/1/9');
 
   await pressButton(page, '保存する');
@@ -144,14 +142,11 @@ test('an instruction that ends before it starts is refused', async ({
 });
 
 test('a special instruction of 15 days is refused', async ({
-  station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient({
+  const { page } = await startEditing({
     specialInstructions: [{ start: '2027-01-01', end: '2027-01-14' }],
   });
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
 
   await pressButton(page, '2027/1/14まで');
   await page.getByRole('dialog').getByLabel('1月15日').click();
@@ -161,13 +156,11 @@ test('a special instruction of 15 days is refused', async ({
 
 test('hospitalizing offers to cancel the future visits', async ({
   station,
-  openDevice,
+  startEditing,
 }) => {
-  const patient = await station.createPatient();
+  const { page, patient } = await startEditing();
   const start = createInstant(addDays(getToday(), 2), 600);
   const { id } = await station.createVisit(patient, { start });
-  const { page } = await openDevice(station.nurse);
-  await openEditForm(page, patient);
 
   await page.getByRole('radio', { name: '入院中' }).click();
   await pressButton(page, '保存する');

@@ -78,5 +78,5 @@ defineScreenshots('records', async ({ station, openDevice, capture, t }) => {
   await page.mouse.wheel(0, 3000);
   await capture(page, 'record-pending');
   await goBack();
-  await capture(page, 'records-offline');
+  await capture(page, 'records-pending');
 });

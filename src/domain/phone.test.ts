@@ -19,3 +19,11 @@ test.each([
 ])('findPhoneNumbers in %j returns %j', (text, expected) => {
   expect(findPhoneNumbers(text)).toEqual(expected);
 });
+
+test('findPhoneNumbers finds every number that the form stores', () => {
+  const expected = [
+    ...new Set(phoneCases.flatMap(phoneCase => phoneCase.expected ?? [])),
+  ];
+
+  expect(findPhoneNumbers(expected.join('\n'))).toEqual(expected);
+});

@@ -28,7 +28,7 @@ export const records: typeof source = {
     body: 'Notes',
     photos: 'Photos',
     billing: 'Billing',
-    lastSaved: 'Saved by {{name}}, {{time}}',
+    lastSaved: 'Last saved by {{name}}',
     edit: 'Edit',
     restriction: {
       locked: 'Billing is confirmed, so only an admin can edit this.',

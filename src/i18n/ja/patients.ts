@@ -39,7 +39,7 @@ export const patients = {
     add: '新しい利用者',
     noNextVisit: '訪問予定なし',
     cachedOnly:
-      'オフラインのため、この端末に保存された利用者だけを表示しています',
+      '通信できないため、この端末に保存された利用者だけを表示しています',
     showAll: 'すべての利用者から探す',
     empty: {
       noMatch: {

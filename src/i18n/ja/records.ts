@@ -13,7 +13,7 @@ export const records = {
   list: {
     title: '過去の記録',
     emptyTitle: '記録はまだありません',
-    emptyMessage: '訪問の記録を提出すると、ここに新しい順で並びます。',
+    emptyMessage: '提出した記録が、ここに並びます。',
     cachedOnly: 'これより前の記録は、電波の届く場所で表示されます',
   },
   detail: {
@@ -26,7 +26,7 @@ export const records = {
     body: '記録',
     photos: '写真',
     billing: '算定',
-    lastSaved: '{{time}} に{{name}}さんが保存',
+    lastSaved: '最後に保存：{{name}}',
     edit: '編集する',
     restriction: {
       locked: '算定が確定したため、管理者だけが編集できます。',

@@ -78,7 +78,7 @@ export function PatientDetailScreen({
         <UpcomingVisits patientId={patientId} />
       </ScreenBody>
       <ScreenFooter>
-        <ButtonRow weights={[9, 10]}>
+        <ButtonRow>
           <Button
             label={t('records.list.title')}
             variant="secondary"

@@ -7,7 +7,6 @@ import type { VisitRecord } from '../../api/schema.generated';
 import { RowsCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { formatDateTime } from '../../i18n/formatters';
 import { useUnsentRecordIds } from '../../queries/outbox';
 import { useProfile } from '../../queries/session';
 import { useStaffName } from '../../queries/staff';
@@ -35,7 +34,6 @@ export function RecordActions({
           title={t('records.revisions.title')}
           subtitle={t('records.detail.lastSaved', {
             name: getStaffName(record.editorId),
-            time: formatDateTime(record.updatedAt),
           })}
           onPress={() =>
             navigation.navigate('RecordRevisions', { recordId: record.id })

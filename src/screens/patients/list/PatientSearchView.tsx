@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import { isTransientError } from '../../../api/errors';
 import type { Patient } from '../../../api/schema.generated';
 import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/Chip';
@@ -14,6 +15,7 @@ import { useBodyStyle } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { isBlank } from '../../../domain/text';
+import { describeError } from '../../../i18n/errorMessages';
 import { formatInteger } from '../../../i18n/formatters';
 import { usePatientSearch } from '../../../queries/patients';
 import { NoPatients } from './NoPatients';
@@ -65,7 +67,11 @@ export function PatientSearchView({
     <Banner
       tone="neutral"
       icon={CloudOff}
-      message={t('patients.list.cachedOnly')}
+      message={
+        isTransientError(search.error)
+          ? t('patients.list.cachedOnly')
+          : describeError(search.error)
+      }
     />
   ) : (
     <StaleDataBanner query={search} />
