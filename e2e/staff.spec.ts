@@ -122,7 +122,7 @@ test('a deactivated nurse is signed out at once', async ({
   await getButton(page, '利用を停止する').click();
   await getButton(page, '停止する').click();
 
-  await expect(nursePage.getByText('アカウントが停止されました')).toBeVisible();
+  await expect(nursePage.getByText('アカウントは停止中です')).toBeVisible();
   await expect(nursePage.getByRole('tab')).toHaveCount(0);
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import {
   readMailedCode,
   TEST_PASSWORD,
@@ -9,8 +9,8 @@ import { MINUTE_MS } from '../../src/domain/calendar';
 import type { UnlockResult } from '../../src/services/types';
 import type { Station } from './station';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const getButton = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
 
 export const getField = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });

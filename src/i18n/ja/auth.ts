@@ -70,7 +70,7 @@ export const auth = {
     submit: '参加する',
   },
   deactivated: {
-    title: 'アカウントが停止されました',
+    title: 'アカウントは停止中です',
     message:
       'このアカウントでは利用者の情報を開けません。心当たりがないときは、管理者にご連絡ください。',
     unsentWork:
