@@ -21,7 +21,8 @@ export type ResourceType =
 
 /**
  * A live event invalidates every query whose key starts with its resource type. A key whose
- * parameters hold a `patientId` is left alone by events about other patients.
+ * parameters hold a `patientId` is left alone by events about other patients. Sent writes are
+ * copied into the `visit` and `record` queries named `list` (arrays) and `pages` (infinite lists).
  */
 export type ResourceKey = readonly [
   type: ResourceType,
@@ -39,8 +40,6 @@ export interface DayVisits {
   visits: Visit[];
 }
 
-export const PROFILE_KEY: ResourceKey = ['staff', 'profile'];
-
 export class CachedQueries {
   constructor(
     private readonly api: ApiClient,
@@ -49,7 +48,7 @@ export class CachedQueries {
   ) {}
 
   readonly profile: QueryDefinition<Profile> = {
-    queryKey: PROFILE_KEY,
+    queryKey: ['staff', 'profile'],
     queryFn: () => getData(this.api.GET('/me')),
   };
 

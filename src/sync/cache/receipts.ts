@@ -7,7 +7,7 @@ import type {
 } from '../../api/schema.generated';
 import { getMonth, getTokyoDate } from '../../domain/calendar';
 import { addBilledRecord } from '../outbox/billingOverlay';
-import { getVisitStatus, upsertById } from '../outbox/overlay';
+import { getVisitStatus, sortPhotos, upsertById } from '../outbox/overlay';
 import type { Receipt } from '../outbox/requests';
 import type { Change } from './changes';
 import type { ResourceKey } from './queries';
@@ -121,7 +121,7 @@ export function storeReceipt(context: CacheContext, receipt: Receipt): void {
             ? {
                 ...record,
                 photos: photo
-                  ? upsertById(record.photos, photo)
+                  ? sortPhotos(upsertById(record.photos, photo))
                   : record.photos.filter(({ id }) => id !== item.photo.id),
               }
             : record,

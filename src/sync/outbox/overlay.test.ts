@@ -62,6 +62,24 @@ test('a pending record is listed with its pending photo', async () => {
   expect(actual).toMatchObject([{ body: 'photo', photos: [{ caption: '' }] }]);
 });
 
+test('a pending photo stays ahead of a later one that is already uploaded', async () => {
+  await scenario.submitRecordWithPhoto();
+  const { items } = scenario.phone.work;
+  const record = overlayRecords([], items)[0]!;
+  const uploadedPhoto = {
+    ...record.photos[0]!,
+    id: 'later',
+    takenAt: '2027-01-13T12:01:00+09:00',
+  };
+
+  const [actual] = overlayRecords(
+    [{ ...record, photos: [uploadedPhoto] }],
+    items,
+  );
+
+  expect(actual?.photos.at(-1)).toEqual(uploadedPhoto);
+});
+
 describe('the billing history', () => {
   const overlayMonth = async (month: string, status: 'draft' | 'submitted') =>
     overlayBillingHistory(

@@ -25,13 +25,20 @@ export function upsertById<Element extends { id: string }>(
     : [...elements, element];
 }
 
-export function sortVisits(visits: Visit[]): Visit[] {
+function sortVisits(visits: Visit[]): Visit[] {
   return [...visits].sort((a, b) => toEpochMs(a.start) - toEpochMs(b.start));
 }
 
-export function sortRecords(records: VisitRecord[]): VisitRecord[] {
+function sortRecords(records: VisitRecord[]): VisitRecord[] {
   return [...records].sort(
     (a, b) => toEpochMs(b.startedAt) - toEpochMs(a.startedAt),
+  );
+}
+
+/** Orders photos as the server does, so that none moves while it uploads. */
+export function sortPhotos(photos: Photo[]): Photo[] {
+  return [...photos].sort(
+    (a, b) => toEpochMs(a.takenAt) - toEpochMs(b.takenAt),
   );
 }
 
@@ -105,7 +112,7 @@ export function overlayRecords(
   for (const item of items.filter(isPhotoItem)) {
     const record = recordsById.get(item.recordId);
     if (record) {
-      const photos = overlayPhoto(record.photos, item);
+      const photos = sortPhotos(overlayPhoto(record.photos, item));
       recordsById.set(record.id, { ...record, photos });
     }
   }

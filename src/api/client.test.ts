@@ -1,0 +1,94 @@
+/** Runs the client on React Native's own fetch and FormData, down to the XMLHttpRequest that reaches native code. */
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import { fetch, Headers, Request, Response } from 'whatwg-fetch';
+import { createApiClient } from './client';
+import { ApiError, UnreachableError } from './errors';
+import { listAllPages } from './responses';
+
+const answers: { status: number; contentType: string; body: string }[] = [];
+const sentBodies: unknown[] = [];
+
+class FakeXmlHttpRequest {
+  status = 0;
+  responseText = '';
+  private contentType = '';
+  onload = () => {};
+  open = () => {};
+  setRequestHeader = () => {};
+  getAllResponseHeaders = () => `Content-Type: ${this.contentType}`;
+
+  send(body: unknown) {
+    const answer = answers.shift()!;
+    sentBodies.push(body);
+    this.status = answer.status;
+    this.contentType = answer.contentType;
+    this.responseText = answer.body;
+    this.onload();
+  }
+}
+
+Object.assign(globalThis, {
+  fetch,
+  Headers,
+  Request,
+  Response,
+  FormData: NativeFormData,
+  XMLHttpRequest: FakeXmlHttpRequest,
+});
+const api = createApiClient({ baseUrl: 'https://api.test' });
+
+function answerWithJson(status: number, body: unknown) {
+  answers.push({
+    status,
+    contentType: 'application/json; charset=utf-8',
+    body: JSON.stringify(body),
+  });
+}
+
+test('a {uri} part reaches the native layer intact', async () => {
+  const expected = { uri: 'file:///1.jpg', name: '1.jpg', type: 'image/jpeg' };
+  const form = new NativeFormData();
+  form.append('image', expected);
+  answerWithJson(201, {});
+
+  await api.POST('/records/{id}/photos', {
+    params: { path: { id: '1' } },
+    body: { image: '' },
+    bodySerializer: () => form,
+  });
+
+  expect(sentBodies.at(-1)).toBe(form);
+  expect(form.getParts()).toMatchObject([expected]);
+});
+
+test('an error body rejects with an ApiError', async () => {
+  answerWithJson(404, { code: 'not_found', message: '' });
+
+  await expect(api.GET('/me')).rejects.toBeInstanceOf(ApiError);
+});
+
+test.each([200, 401, 502])(
+  'HTML with status %i counts as unreachable',
+  async status => {
+    answers.push({ status, contentType: 'text/html', body: '<html></html>' });
+
+    await expect(api.GET('/me')).rejects.toBeInstanceOf(UnreachableError);
+  },
+);
+
+test("JSON that is not the API's error body counts as unreachable", async () => {
+  answerWithJson(401, { error: 'proxy authentication required' });
+
+  await expect(api.GET('/me')).rejects.toBeInstanceOf(UnreachableError);
+});
+
+test('listAllPages follows nextCursor to the end', async () => {
+  answerWithJson(200, { items: [1], nextCursor: 'next' });
+  answerWithJson(200, { items: [2] });
+
+  const actual = await listAllPages(query =>
+    api.GET('/visits', { params: { query } }),
+  );
+
+  expect(actual).toEqual([1, 2]);
+});
