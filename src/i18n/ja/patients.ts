@@ -44,7 +44,7 @@ export const patients = {
     empty: {
       noMatch: {
         title: '該当する利用者がいません',
-        message: 'ふりがなの一部や利用者番号でも探せます。',
+        message: 'ふりがなや番号でも探せます。',
       },
       noAssigned: {
         title: '担当の利用者はいません',

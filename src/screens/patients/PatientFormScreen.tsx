@@ -8,6 +8,7 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/toast';
 import type { PatientFieldName } from '../../domain/patientEdit';
+import { usePrompt } from '../../hooks/usePrompt';
 import type { MainScreenProps } from '../../navigation/routes';
 import { usePatient } from '../../queries/patients';
 import { CancelFutureVisitsSheet } from '../schedule/CancelFutureVisitsSheet';
@@ -25,7 +26,6 @@ import {
 } from './form/formValues';
 import { PatientFormSections } from './form/PatientFormSections';
 import { usePatientSubmission } from './form/usePatientSubmission';
-import { usePrompt } from './form/usePrompt';
 
 interface PatientFormProps extends Pick<
   MainScreenProps<'PatientForm'>,

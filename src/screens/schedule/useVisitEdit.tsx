@@ -6,10 +6,10 @@ import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { listEditedVisits, type VisitEdit } from '../../domain/schedule/series';
 import { getEditableFields, toBatchItem } from '../../domain/schedule/visit';
+import { usePrompt } from '../../hooks/usePrompt';
 import { i18n } from '../../i18n';
 import { useBatchUpdateVisits, useVisitWriter } from '../../queries/visits';
 import type { VisitOutcome } from '../../sync/visitWriter';
-import { usePrompt } from '../patients/form/usePrompt';
 import {
   ConflictActions,
   VisitComparison,

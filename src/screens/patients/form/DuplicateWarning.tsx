@@ -5,10 +5,10 @@ import type { Patient } from '../../../api/schema.generated';
 import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { parseDateInput } from '../../../domain/dateInput';
+import type { Prompt } from '../../../hooks/usePrompt';
 import { i18n } from '../../../i18n';
 import { useSameIdentityPatients } from '../../../queries/duplicatePatients';
 import { formatPatientNo, joinList } from '../patientText';
-import type { Prompt } from './usePrompt';
 
 const VALUE_ONLY = { subscription: { value: true } };
 

@@ -8,9 +8,9 @@ import type {
   PatientFieldName,
   PatientFields,
 } from '../../../domain/patientEdit';
+import type { Prompt } from '../../../hooks/usePrompt';
 import { useStaffName } from '../../../queries/staff';
 import { formatPatientField } from '../patientText';
-import type { Prompt } from './usePrompt';
 
 export interface FieldConflict {
   edited: PatientFields;
