@@ -117,7 +117,7 @@ export const patients = {
     instruction: '指示書',
     contact: '連絡先',
     management: '利用状況と担当',
-    birthDateExample: '例：昭和17年4月2日、1942/4/2',
+    birthDateExample: '例：昭和17.4.2、1942/4/2',
     dateExample: '例：R9.1.31、2027/1/31',
     phoneExample: '例：03-1234-5678',
     emergencyContactExample: '例：長男 太郎 090-1234-5678',
