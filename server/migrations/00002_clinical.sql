@@ -32,7 +32,7 @@ CREATE TABLE patients (
     PRIMARY KEY (agency_id, id),
     CONSTRAINT patients_number_key UNIQUE (agency_id, patient_no)
 );
-CREATE INDEX patients_kana_idx ON patients (agency_id, sort_key, id);
+CREATE INDEX patients_kana_idx ON patients (agency_id, sort_key, id) INCLUDE (search_key);
 
 CREATE TABLE visits (
     agency_id uuid NOT NULL,

@@ -56,10 +56,15 @@ func CountUnconfirmed(scope *operation.Scope) (contract.UnconfirmedCountList, er
 		return list, err
 	}
 	err := scope.DB.Raw(`
-		SELECT to_char(month_start, 'YYYY-MM') AS month, count(*) AS record_count
-		FROM records, date_trunc('month', started_at AT TIME ZONE INTERVAL '+09:00') AS month_start
-		WHERE agency_id = ? AND status = 'submitted' AND voided_at IS NULL
-		GROUP BY month_start ORDER BY month_start`,
+		SELECT to_char(month_start, 'YYYY-MM') AS month, record_count
+		FROM (
+			SELECT date_trunc('month', started_at AT TIME ZONE INTERVAL '+09:00') AS month_start,
+				count(*) AS record_count
+			FROM records
+			WHERE agency_id = ? AND status = 'submitted' AND voided_at IS NULL
+			GROUP BY month_start
+		) AS counts
+		ORDER BY month_start`,
 		scope.Caller.AgencyID).Scan(&list.Items).Error
 	if err != nil {
 		return list, fmt.Errorf("count unconfirmed records: %w", err)

@@ -9,26 +9,39 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// replaceMissingGlyphs returns text in characters for which hasGlyph is true. A missing character
-// becomes its compatibility form (₂ becomes 2), or else its code point, so none is silently lost.
+// replaceMissingGlyphs returns text in characters for which hasGlyph is true, losing none silently.
 func replaceMissingGlyphs(text string, hasGlyph func(rune) bool) string {
 	isMissing := func(character rune) bool { return character != '\n' && !hasGlyph(character) }
 	var result strings.Builder
 	for clusters := uniseg.NewGraphemes(strings.Map(mapInvisibleRune, text)); clusters.Next(); {
 		cluster := clusters.Str()
-		// gopdf does not position combining marks, so a cluster of several runes is composed.
-		if len(clusters.Runes()) > 1 || strings.ContainsFunc(cluster, isMissing) {
-			cluster = norm.NFKC.String(cluster)
+		// gopdf does not position combining marks. A lone rune stays, since NFC alters some kanji.
+		if len(clusters.Runes()) > 1 {
+			cluster = norm.NFC.String(cluster)
 		}
 		for _, character := range cluster {
 			if isMissing(character) {
-				fmt.Fprintf(&result, "[%U]", character)
+				result.WriteString(describeRune(character, isMissing))
 			} else {
 				result.WriteRune(character)
 			}
 		}
 	}
 	return result.String()
+}
+
+// describeRune returns the compatibility form of character, or else its code point. Brackets keep
+// 10⁴ from reading as 104; only a subscript digit, as in O₂, is safe without them.
+func describeRune(character rune, isMissing func(rune) bool) string {
+	compatible := norm.NFKC.String(string(character))
+	switch {
+	case strings.ContainsFunc(compatible, isMissing):
+		return fmt.Sprintf("[%U]", character)
+	case character >= '₀' && character <= '₉':
+		return compatible
+	default:
+		return "[" + compatible + "]"
+	}
 }
 
 // mapInvisibleRune turns a tab into a space and drops the runes that have no shape of their own.

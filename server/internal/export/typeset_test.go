@@ -22,6 +22,13 @@ func TestWrapTextKeepsEmptyLines(t *testing.T) {
 	require.Equal(t, []string{"a", "", "b"}, wrapText("a\n\nb", 4, countRunes))
 }
 
+func TestMissingSuperscriptDoesNotChangeNumber(t *testing.T) {
+	t.Parallel()
+	isASCII := func(character rune) bool { return character < utf8.RuneSelf }
+
+	require.Equal(t, "5x10[4]", replaceMissingGlyphs("5x10⁴", isASCII))
+}
+
 func FuzzWrapTextLosesNothingAndFits(f *testing.F) {
 	for _, seed := range []string{"褥瘡洗浄、軟膏塗布。", "https://example.jp/long/path", "。。。。。。。。", "a  \n\n b", "𠮷👨‍👩‍👧"} {
 		f.Add(seed)

@@ -2,6 +2,7 @@ package patient_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -94,6 +95,7 @@ func TestCreatePatientRejectsInvalidField(t *testing.T) {
 		"blank name":                   {func(input *contract.PatientInput) { input.Name = "　" }, "name", contract.FieldErrorCodeRequired},
 		"blank kana":                   {func(input *contract.PatientInput) { input.Kana = "　" }, "kana", contract.FieldErrorCodeRequired},
 		"kanji in kana":                {func(input *contract.PatientInput) { input.Kana = "山田" }, "kana", contract.FieldErrorCodeInvalidKana},
+		"overlong search key":          {func(input *contract.PatientInput) { input.Name = strings.Repeat("ﷺ", 100) }, "name", contract.FieldErrorCodeTooLong},
 		"birth tomorrow":               {func(input *contract.PatientInput) { input.BirthDate = apitest.NewDate(2027, time.February, 11) }, "birthDate", contract.FieldErrorCodeFutureDate},
 		"short doctor's phone":         {func(input *contract.PatientInput) { input.DoctorPhone = new("03-123") }, "doctorPhone", contract.FieldErrorCodeInvalidPhone},
 		"reversed instruction":         {withInstruction(newPeriod(t, "2027-02-02", "2027-02-01")), "instructionEnd", contract.FieldErrorCodeEndBeforeStart},

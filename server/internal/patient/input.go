@@ -17,6 +17,10 @@ import (
 	"yubisaki/server/internal/text"
 )
 
+// maxKeyBytes keeps a row of patients_kana_idx within PostgreSQL's limit. Only characters that
+// normalization expands, such as ㌖, can exceed it.
+const maxKeyBytes = 2000
+
 var kanaPattern = regexp.MustCompile(`^[\p{Hiragana}\p{Katakana}ー・\s]+$`)
 
 // applyInput validates input and returns the version that follows stored.
@@ -53,6 +57,9 @@ func applyInput(scope *operation.Scope, stored patientRow, input contract.Patien
 
 	next.SortKey = normalizeSearchText(next.Kana)
 	next.SearchKey = buildSearchKey(next.Name, next.Kana, next.PatientNo)
+	if len(next.SortKey)+len(next.SearchKey) > maxKeyBytes {
+		fieldErrors.Add("name", contract.FieldErrorCodeTooLong)
+	}
 	next.Version++
 	next.UpdatedAt = scope.Now
 

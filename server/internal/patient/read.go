@@ -17,6 +17,8 @@ import (
 	"yubisaki/server/internal/paging"
 )
 
+const kanaOrder = "sort_key, id"
+
 type pageKey struct {
 	SortKey string
 	ID      uuid.UUID
@@ -67,12 +69,15 @@ func List(scope *operation.Scope, params contract.ListPatientsParams) (contract.
 	if err != nil {
 		return list, err
 	}
-	query := filterPatients(selectPatients(scope), scope, params)
+	matches := filterPatients(scope, params).Select("id").Order(kanaOrder)
 	if page.After != nil {
-		query = query.Where("(sort_key, id) > (?, ?)", page.After.SortKey, page.After.ID)
+		matches = matches.Where("(sort_key, id) > (?, ?)", page.After.SortKey, page.After.ID)
 	}
-	var rows []patientRow
-	if err := query.Order("sort_key, id").Limit(page.QueryLimit()).Find(&rows).Error; err != nil {
+	// Choosing the ids first lets a search scan only patients_kana_idx. The limit is a literal,
+	// because PostgreSQL overestimates a bound one and then plans each search again.
+	isOnPage := fmt.Sprintf("id = ANY(ARRAY(? LIMIT %d))", page.QueryLimit())
+	rows := make([]patientRow, 0, page.QueryLimit())
+	if err := selectPatients(scope).Where(isOnPage, matches).Order(kanaOrder).Find(&rows).Error; err != nil {
 		return list, fmt.Errorf("list patients: %w", err)
 	}
 	rows, list.NextCursor, err = paging.Trim(page, rows, func(row patientRow) pageKey { return pageKey{row.SortKey, row.ID} })
@@ -83,7 +88,7 @@ func List(scope *operation.Scope, params contract.ListPatientsParams) (contract.
 
 	if page.After == nil && optional.GetOr(params.Q, "") == "" {
 		var totalCount int64
-		if err := filterPatients(queryPatients(scope), scope, params).Count(&totalCount).Error; err != nil {
+		if err := filterPatients(scope, params).Count(&totalCount).Error; err != nil {
 			return list, fmt.Errorf("count patients: %w", err)
 		}
 		list.TotalCount = new(int(totalCount))
@@ -96,9 +101,11 @@ func List(scope *operation.Scope, params contract.ListPatientsParams) (contract.
 	return list, nil
 }
 
-func filterPatients(query *gorm.DB, scope *operation.Scope, params contract.ListPatientsParams) *gorm.DB {
+func filterPatients(scope *operation.Scope, params contract.ListPatientsParams) *gorm.DB {
+	query := queryPatients(scope)
 	if params.Q != nil {
-		query = query.Where("search_key LIKE ?", buildSearchPattern(*params.Q))
+		// Unlike LIKE, strpos has no wildcards to escape, and one cached plan serves every query.
+		query = query.Where("strpos(search_key, ?) > 0", normalizeSearchText(*params.Q))
 	}
 	if optional.GetOr(params.Assigned, false) {
 		query = query.Where("? = ANY(assigned_staff_ids)", scope.Caller.StaffID)
@@ -116,11 +123,16 @@ func queryPatients(scope *operation.Scope) *gorm.DB {
 	return scope.DB.Model(&patientRow{}).Where("agency_id = ?", scope.Caller.AgencyID)
 }
 
+// selectPatients adds the next planned or in-progress visit. Filtering on visit_details.status
+// instead would hide the selectivity from PostgreSQL, which then plans each search again.
 func selectPatients(scope *operation.Scope) *gorm.DB {
 	return queryPatients(scope).Select(`patients.*, (
-		SELECT start FROM visit_details AS visit
-		WHERE visit.agency_id = patients.agency_id AND visit.patient_id = patients.id
-			AND visit.start >= ? AND visit.status IN ('planned', 'inProgress')
+		SELECT start FROM visits
+		WHERE visits.agency_id = patients.agency_id AND visits.patient_id = patients.id
+			AND start >= ? AND NOT cancelled AND NOT EXISTS (
+				SELECT FROM records
+				WHERE records.agency_id = visits.agency_id AND records.visit_id = visits.id
+					AND records.status <> 'draft' AND records.voided_at IS NULL)
 		ORDER BY start LIMIT 1
 	) AS next_visit_start`, calendar.GetDayStart(calendar.GetDate(scope.Now)))
 }

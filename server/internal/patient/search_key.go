@@ -52,10 +52,3 @@ func foldSearchRune(character rune) rune {
 func buildSearchKey(name, kana, patientNo string) string {
 	return normalizeSearchText(name) + " " + normalizeSearchText(kana) + " " + normalizeSearchText(patientNo)
 }
-
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
-// buildSearchPattern returns the LIKE pattern that matches a search key containing query.
-func buildSearchPattern(query string) string {
-	return "%" + likeEscaper.Replace(normalizeSearchText(query)) + "%"
-}
