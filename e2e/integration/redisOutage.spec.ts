@@ -43,7 +43,6 @@ interface Outage {
 }
 
 const test = base.extend<{ outage: Outage }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   outage: async ({}, provide) => {
     const port = await findFreePort();
     let stopRedis = await startRedis(port);
