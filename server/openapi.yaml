@@ -39,6 +39,7 @@ paths:
       operationId: signUp
       tags: [auth]
       summary: Mail a code that creates an account
+      description: An address that may not register an agency gets `not_allowed` at `agencyName`.
       security: []
       requestBody:
         required: true
@@ -217,6 +218,7 @@ paths:
       operationId: updateStaff
       tags: [staff]
       summary: Edit, deactivate or reactivate a staff member (admin)
+      description: Reactivation revokes the sessions from before the deactivation.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -697,6 +699,8 @@ paths:
       operationId: uploadPhoto
       tags: [photos]
       summary: Attach a JPEG or PNG of at most 12 MiB and 50 megapixels
+      description: >-
+        The photo is stored as a JPEG of at most 4096 pixels on its long edge. A record holds at most 100 photos, and a voided record accepts none.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
