@@ -51,7 +51,7 @@ defineScreenshots('schedule', async ({ station, openDevice, capture, t }) => {
   await getVisitTile(page, '小林 清').first().waitFor();
   await capture(page, 'schedule-week-all-staff');
   await page.getByTestId('week-roster').evaluate(list => {
-    list.scrollTop = 700;
+    list.scrollTop = 640;
   });
   await capture(page, 'schedule-week-all-staff-scrolled');
   await selectOption(page, t('schedule.period.day'));

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../api/constraints.generated';
-import { ChipGroup } from '../../../components/Chip';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { ErrorAnchor } from '../../../components/form/FormBody';
 import { useFormField } from '../../../components/form/useFormField';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TextBox } from '../../../components/TextBox';
 import { parseDuration } from '../../../domain/schedule/duration';
 import { getVisitEnd } from '../../../domain/schedule/visit';
@@ -16,20 +16,21 @@ const PRESET_DURATIONS_MIN = [20, 30, 40, 60, 90];
 export function DurationField(): ReactElement {
   const { t } = useTranslation();
   const { start } = useVisitFormValues();
+  const rangeMessage = t(
+    'common.validation.range',
+    LIMITS.VisitInput.durationMin,
+  );
   // The text box is uncontrolled, so a preset replaces it by changing its key.
   const [presetPressCount, setPresetPressCount] = useState(0);
   const { value, setValue, error } = useFormField<string>(
     'durationMin',
-    text =>
-      parseDuration(text) === null
-        ? t('common.validation.range', LIMITS.VisitInput.durationMin)
-        : undefined,
+    text => (parseDuration(text) === null ? rangeMessage : undefined),
   );
   const label = t('schedule.form.duration');
   const durationMin = parseDuration(value);
   const hint =
     durationMin === null
-      ? t('common.validation.range', LIMITS.VisitInput.durationMin)
+      ? rangeMessage
       : t('schedule.form.endsAt', {
           time: formatTime(getVisitEnd({ start, durationMin })),
         });
@@ -42,13 +43,13 @@ export function DurationField(): ReactElement {
   return (
     <ErrorAnchor invalid={Boolean(error)}>
       <FieldFrame label={label} hint={hint} error={error}>
-        <ChipGroup
+        <SegmentedControl
           label={label}
           options={PRESET_DURATIONS_MIN.map(presetMin => ({
             value: presetMin,
             label: String(presetMin),
           }))}
-          value={durationMin}
+          value={durationMin ?? 0}
           onChange={selectPreset}
         />
         <TextBox

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../api/schema.generated';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getTokyoDate } from '../../../domain/calendar';
 import { isVisitOpen } from '../../../domain/schedule/visit';
+import { formatShortDate } from '../../../i18n/formatters';
 import { useVisit, useVisitRefusal } from '../../../queries/visits';
 import { useVisitEdit } from '../useVisitEdit';
 import { VisitStatusBadge } from '../VisitStatusBadge';
-import { formatVisitDateTimes } from '../visitText';
 import { ClosedVisitView } from './ClosedVisitView';
 import { EditVisitForm } from './EditVisitForm';
 import { QueuedConflictView, RefusalNotice } from './RefusedWrite';
@@ -44,7 +45,7 @@ export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
     const header = (
       <ScreenHeader
         title={visit.patientName}
-        subtitle={formatVisitDateTimes(visit)}
+        subtitle={formatShortDate(getTokyoDate(visit.start))}
         trailing={<VisitStatusBadge status={visit.status} />}
         onBack={navigation.goBack}
       />
