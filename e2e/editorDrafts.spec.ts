@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   applyBilling,
+  fillRecord,
   getBodyInput,
   getButton,
   getVitalValue,
@@ -163,9 +164,7 @@ test("New Record in the patient's detail returns to the open editor", async ({
   openDevice,
 }) => {
   const { page } = await openDevice(station.nurse);
-  await openVisit(page);
-  await typeBody(page, BODY);
-  await applyBilling(page);
+  await fillRecord(page, BODY);
   await page.getByRole('link', { name: '利用者の情報' }).click();
 
   await getButton(page, '新しい記録').click();

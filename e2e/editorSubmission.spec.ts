@@ -3,6 +3,7 @@ import { getData } from '../dev/client/apiClient';
 import { toIsoString } from '../src/domain/calendar';
 import {
   applyBilling,
+  fillRecord,
   getBodyInput,
   getButton,
   getVitalValue,
@@ -138,9 +139,7 @@ test("the server's field error is shown at its field, with the input kept", asyn
       },
     }),
   );
-  await openVisit(page);
-  await typeBody(page, '状態に変化なし。');
-  await applyBilling(page);
+  await fillRecord(page, '状態に変化なし。');
 
   await tapSubmit(page);
 
@@ -156,9 +155,7 @@ test('a double tap on Submit sends one write', async ({
   openDevice,
 }) => {
   const { page } = await openDevice(station.nurse);
-  await openVisit(page);
-  await typeBody(page, '状態に変化なし。');
-  await applyBilling(page);
+  await fillRecord(page, '状態に変化なし。');
 
   await getButton(page, '提出する').evaluate((button: HTMLElement) => {
     button.click();

@@ -1,24 +1,19 @@
 import type { Page } from '@playwright/test';
 import {
-  applyBilling,
+  fillRecord,
   getButton,
   openVisit,
   submitRecord,
   takePhoto,
   tapVisit,
-  typeBody,
 } from './support/editorActions';
 import { getStoredRecord } from './support/editorData';
 import { expect, test } from './support/editorFixtures';
 
+const BODY = '仙骨部に発赤あり。';
+
 function getPhotoTile(page: Page, state = '') {
   return page.getByRole('button', { name: new RegExp(`^写真1・.*${state}`) });
-}
-
-async function startRecord(page: Page) {
-  await openVisit(page);
-  await typeBody(page, '仙骨部に発赤あり。');
-  await applyBilling(page);
 }
 
 async function pickFile(page: Page, buffer: Buffer) {
@@ -43,7 +38,7 @@ test('acceptance check 9: a photo taken offline is pending, then uploaded after 
   openDevice,
 }) => {
   const { page, setOnline } = await openDevice(station.nurse);
-  await startRecord(page);
+  await fillRecord(page, BODY);
   await setOnline(false);
   await takePhoto(page);
   await submitRecord(page);
@@ -62,7 +57,7 @@ test('a photo and its caption are uploaded after a restart', async ({
   openDevice,
 }) => {
   const { page, setOnline } = await openDevice(station.nurse);
-  await startRecord(page);
+  await fillRecord(page, BODY);
   await takePhoto(page);
   await getPhotoTile(page).click();
   await getButton(page, '説明をつける').click();
@@ -86,7 +81,7 @@ test('an uploaded photo is removed from its record', async ({
   openDevice,
 }) => {
   const { page } = await openDevice(station.nurse);
-  await startRecord(page);
+  await fillRecord(page, BODY);
   await takePhoto(page);
   await submitRecord(page);
   await expect(page.getByText('保存済み')).toBeVisible();
@@ -116,7 +111,7 @@ test('a failed photo is retried from its banner', async ({
       }),
     { times: 1 },
   );
-  await startRecord(page);
+  await fillRecord(page, BODY);
   await takePhoto(page);
   await submitRecord(page);
   await tapVisit(page);
@@ -153,7 +148,7 @@ test('a large image of another format named .jpg is stored downsized', async ({
   openDevice,
 }) => {
   const { page } = await openDevice(station.nurse);
-  await startRecord(page);
+  await fillRecord(page, BODY);
   await pickFile(page, await createPng(page, 4096, 2048));
   await expect(getPhotoTile(page)).toBeVisible();
 

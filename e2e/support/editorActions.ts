@@ -78,8 +78,8 @@ export async function submitRecord(page: Page, t = japanese) {
   await expect(getBodyInput(page, t)).toBeHidden();
 }
 
-/** Records the patient's visit from Home back to Home, with the suggested billing. */
-export async function recordVisit(
+/** Opens the patient's visit from Home and enters what Submit requires. */
+export async function fillRecord(
   page: Page,
   body: string,
   patientName?: string,
@@ -88,5 +88,15 @@ export async function recordVisit(
   await openVisit(page, patientName, t);
   await typeBody(page, body, t);
   await applyBilling(page, t);
+}
+
+/** Records the patient's visit from Home back to Home, with the suggested billing. */
+export async function recordVisit(
+  page: Page,
+  body: string,
+  patientName?: string,
+  t = japanese,
+) {
+  await fillRecord(page, body, patientName, t);
   await submitRecord(page, t);
 }
