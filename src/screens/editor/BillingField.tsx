@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient, Visit, VisitRecord } from '../../api/schema.generated';
 import { ErrorAnchor } from '../../components/form/FormBody';
-import { SectionTitle } from '../../components/SectionTitle';
 import { resolveEnd } from '../../domain/visitTimes';
 import { useNow } from '../../hooks/useNow';
 import { describeFieldError } from '../../i18n/errorMessages';
@@ -26,22 +25,19 @@ export function BillingField(props: Props): ReactElement {
       ? t('editor.billingRequired')
       : errorCode && describeFieldError(errorCode);
   return (
-    <>
-      <SectionTitle title={t('editor.sections.billing')} />
-      <ErrorAnchor invalid={Boolean(error)}>
-        <BillingSection
-          {...props}
-          startedAt={startedAt}
-          endedAt={resolveEnd(
-            { startedAt, endedAt },
-            props.visit.durationMin,
-            now,
-          )}
-          entries={value}
-          onChange={setValue}
-          error={error}
-        />
-      </ErrorAnchor>
-    </>
+    <ErrorAnchor invalid={Boolean(error)}>
+      <BillingSection
+        {...props}
+        startedAt={startedAt}
+        endedAt={resolveEnd(
+          { startedAt, endedAt },
+          props.visit.durationMin,
+          now,
+        )}
+        entries={value}
+        onChange={setValue}
+        error={error}
+      />
+    </ErrorAnchor>
   );
 }
