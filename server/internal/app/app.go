@@ -48,15 +48,13 @@ func Run(ctx context.Context, listener net.Listener, settings config.Config, clo
 		return err
 	}
 	dependencies.Stopping = ctx.Done()
-	context.AfterFunc(ctx, func() { logger.Info("shutting down") })
 	stopBackgroundWork, err := startBackgroundWork(context.WithoutCancel(ctx), dependencies)
 	if err != nil {
 		return err
 	}
 	defer stopBackgroundWork()
 
-	logger.Info("listening", "address", listener.Addr().String())
-	return serveUntilCancelled(ctx, api.NewRouter(document, dependencies), listener)
+	return serveUntilCancelled(ctx, api.NewRouter(document, dependencies), listener, logger)
 }
 
 func buildDependencies(resources *resources, settings config.Config, clock clock.Clock, logger *slog.Logger) (api.Dependencies, error) {
@@ -131,7 +129,8 @@ func runMaintenance(ctx context.Context, dependencies api.Dependencies) {
 	}
 }
 
-func serveUntilCancelled(ctx context.Context, router *fiber.App, listener net.Listener) error {
+func serveUntilCancelled(ctx context.Context, router *fiber.App, listener net.Listener, logger *slog.Logger) error {
+	logger.Info("listening", "address", listener.Addr().String())
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) }()
 
@@ -139,6 +138,7 @@ func serveUntilCancelled(ctx context.Context, router *fiber.App, listener net.Li
 	case err := <-serveResult:
 		return fmt.Errorf("serve address=%s: %w", listener.Addr(), err)
 	case <-ctx.Done():
+		logger.Info("shutting down")
 		// Listener returns as soon as it stops accepting, whereas Shutdown waits for the requests.
 		if err := router.ShutdownWithTimeout(shutdownTimeout); err != nil {
 			return fmt.Errorf("shut down timeout=%s: %w", shutdownTimeout, err)
