@@ -1,5 +1,6 @@
 import {
   useImperativeHandle,
+  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -7,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Patient, Visit } from '../../api/schema.generated';
+import { Deferred } from '../../components/Deferred';
 import { FormBody } from '../../components/form/FormBody';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../theme';
@@ -42,6 +44,8 @@ export function EditorLayout({
   const { t } = useTranslation();
   const scroll = useSectionScroll();
   const { jumpToSection } = scroll;
+  // An editor that opens on a refused field scrolls to it at once, so that field must be mounted.
+  const [defersSections] = useState(failureCount === 0);
   useImperativeHandle(ref, () => ({ jumpToSection }), [jumpToSection]);
 
   return (
@@ -70,7 +74,11 @@ export function EditorLayout({
             }
             style={styles.section}
           >
-            {sections[name]}
+            {name === 'vitals' || !defersSections ? (
+              sections[name]
+            ) : (
+              <Deferred>{sections[name]}</Deferred>
+            )}
           </View>
         ))}
       </FormBody>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { QueryScreen } from '../../components/QueryScreen';
 import { QueryPlaceholder, StaleDataBanner } from '../../components/QueryState';
@@ -66,16 +67,18 @@ export function PatientDetailScreen({
         <InstructionBanner patient={patient} />
         <HandoverBanner patientId={patientId} onOpenRecord={openRecord} />
         <SummaryCard patient={patient} />
-        {records.data && !records.isPartial ? (
-          <TrendCard records={records.data} onOpenRecord={openRecord} />
-        ) : (
-          <QueryPlaceholder query={records} />
-        )}
-        <SectionTitle title={t('patients.detail.basicInfo')} />
-        <BasicInfoCard patient={patient} />
-        <SectionTitle title={t('patients.form.contact')} />
-        <ContactsCard patient={patient} />
-        <UpcomingVisits patientId={patientId} />
+        <Deferred>
+          {records.data && !records.isPartial ? (
+            <TrendCard records={records.data} onOpenRecord={openRecord} />
+          ) : (
+            <QueryPlaceholder query={records} />
+          )}
+          <SectionTitle title={t('patients.detail.basicInfo')} />
+          <BasicInfoCard patient={patient} />
+          <SectionTitle title={t('patients.form.contact')} />
+          <ContactsCard patient={patient} />
+          <UpcomingVisits patientId={patientId} />
+        </Deferred>
       </ScreenBody>
       <ScreenFooter>
         <ButtonRow>

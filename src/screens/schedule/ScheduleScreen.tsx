@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreachableError } from '../../api/errors';
 import type { Visit } from '../../api/schema.generated';
+import { Deferred } from '../../components/Deferred';
 import { QueryPlaceholder } from '../../components/QueryState';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../../domain/calendar';
@@ -98,12 +99,9 @@ export function ScheduleScreen(): ReactElement {
       {visits ? (
         <>
           <VisitNotices query={visitsQuery} style={styles.notices} />
-          <SelectedView
-            key={`${selection.scope}/${date}`}
-            selection={selection}
-            date={date}
-            visits={visits}
-          />
+          <Deferred key={`${selection.period}/${selection.scope}/${date}`}>
+            <SelectedView selection={selection} date={date} visits={visits} />
+          </Deferred>
         </>
       ) : (
         <ScreenBody>

@@ -1,5 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 import { isTransientError } from '../../../api/errors';
@@ -23,6 +29,7 @@ import { PatientRow } from './PatientRow';
 import { useSteadySearch } from './useSteadySearch';
 
 const FILTERS = ['assigned', 'all'] as const;
+const NO_PATIENTS: Patient[] = [];
 type Filter = (typeof FILTERS)[number];
 
 interface Props {
@@ -52,6 +59,8 @@ export function PatientSearchView({
   const filter = chosenFilter ?? (counts.assigned === 0 ? 'all' : 'assigned');
   const assignedOnly = filter === 'assigned';
   const search = useSteadySearch(query, assignedOnly);
+  // Rows render behind the keystroke or tap that changed them.
+  const patients = useDeferredValue(search.data, NO_PATIENTS);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -76,6 +85,14 @@ export function PatientSearchView({
   ) : (
     <StaleDataBanner query={search} />
   );
+  const noMatches =
+    search.data?.length === 0 ? (
+      <NoPatients
+        hasQuery={!isBlank(query)}
+        assignedOnly={assignedOnly}
+        onShowAll={() => setChosenFilter('all')}
+      />
+    ) : undefined;
   return (
     <>
       <ScreenHeader title={title} onBack={onBack}>
@@ -95,7 +112,7 @@ export function PatientSearchView({
       </ScreenHeader>
       <FlatList
         ref={listRef}
-        data={search.data}
+        data={patients}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PatientRow patient={item} onSelect={onSelect} />
@@ -104,18 +121,11 @@ export function PatientSearchView({
           search.error && search.data ? errorBanner : undefined
         }
         ListEmptyComponent={
-          search.data ? (
-            <NoPatients
-              hasQuery={!isBlank(query)}
-              assignedOnly={assignedOnly}
-              onShowAll={() => setChosenFilter('all')}
-            />
-          ) : (
-            <QueryPlaceholder query={search} />
-          )
+          search.data ? noMatches : <QueryPlaceholder query={search} />
         }
         ListFooterComponent={<PagedListFooter resource={search} />}
         onEndReached={search.fetchNextPage}
+        initialNumToRender={6}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
