@@ -105,6 +105,22 @@ test('the audit log filters by staff and patient', async ({
   ]);
 });
 
+test('the audit log hides reads when only changes are shown', async ({
+  station,
+  openDevice,
+}) => {
+  const { id } = await station.createPatient();
+  await station.nurse.api.GET('/patients/{id}', { params: { path: { id } } });
+  const { page } = await openDevice(station.admin);
+  await openSetting(page, '操作履歴');
+
+  await page.getByText('変更・出力のみ').click();
+
+  await expect(page.getByTestId('audit-event').first()).toContainText(
+    '利用者情報を登録・山田 花子さん',
+  );
+});
+
 test('the audit log is empty from a later date', async ({
   station,
   openDevice,

@@ -856,6 +856,10 @@ paths:
       tags: [audit]
       summary: List audit events (admin)
       parameters:
+        - name: changesOnly
+          in: query
+          description: When true, only changes and exports, without reads, sign-ins and sign-outs.
+          schema: { type: boolean }
         - name: patient
           in: query
           schema: { type: string, format: uuid }

@@ -105,6 +105,8 @@ CREATE TABLE audit_events (
     PRIMARY KEY (agency_id, occurred_at, id)
 );
 CREATE INDEX audit_events_staff_idx ON audit_events (agency_id, staff_id, occurred_at, id);
+CREATE INDEX audit_events_changes_idx ON audit_events (agency_id, occurred_at, id)
+    WHERE action NOT IN ('list', 'read', 'signIn', 'signOut');
 -- A short pending list bounds the pause of the insert that merges it into the index.
 CREATE INDEX audit_events_patients_idx ON audit_events USING gin (patient_ids)
     WITH (gin_pending_list_limit = 512);

@@ -6,6 +6,7 @@ import { useApi } from './session';
 
 /** `staff` and `patient` are ids; `from` and `to` are inclusive dates. */
 export interface AuditFilter {
+  changesOnly?: boolean;
   staff?: string;
   patient?: string;
   from?: string;

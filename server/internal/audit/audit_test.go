@@ -101,6 +101,18 @@ func TestEventsAreFilteredByStaff(t *testing.T) {
 	require.Equal(t, []string{"create visit", "update staff"}, actual)
 }
 
+func TestChangesOnlyKeepsChangesAndExports(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	admin.Get(t, "/patients/"+admin.CreatePatient(t).ID.String())
+	admin.Get(t, "/patients")
+	admin.Get(t, "/exports/billing.csv?month=2027-01")
+
+	actual := listActions(t, admin, "changesOnly=true")
+
+	require.Equal(t, []string{"export billing", "create patient"}, actual)
+}
+
 func TestEventsAreFilteredByTokyoDate(t *testing.T) {
 	t.Parallel()
 	admin := apitest.StartServer(t).RegisterAgency(t)

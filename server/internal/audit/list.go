@@ -82,6 +82,10 @@ func List(db *gorm.DB, caller identity.Caller, params contract.ListAuditEventsPa
 }
 
 func filterEvents(query *gorm.DB, params contract.ListAuditEventsParams) *gorm.DB {
+	if params.ChangesOnly != nil && *params.ChangesOnly {
+		// The literal matches the predicate of audit_events_changes_idx, so a cached plan can use it.
+		query = query.Where("action NOT IN ('list', 'read', 'signIn', 'signOut')")
+	}
 	if params.Patient != nil {
 		query = query.Where("patient_ids @> ?", database.UUIDArray{*params.Patient})
 	}

@@ -60,6 +60,7 @@ export const settings: typeof source = {
   },
   audit: {
     title: 'Audit log',
+    scope: { label: 'Actions shown', all: 'All', changes: 'Changes, exports' },
     staff: 'Staff',
     patient: 'Patient',
     from: 'From',

@@ -59,6 +59,7 @@ export const settings = {
   },
   audit: {
     title: '操作履歴',
+    scope: { label: '表示する操作', all: 'すべて', changes: '変更・出力のみ' },
     staff: '職員',
     patient: '利用者',
     from: '開始日',

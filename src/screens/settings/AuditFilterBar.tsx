@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CalendarSheet } from '../../components/CalendarSheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatFullDate } from '../../i18n/formatters';
 import type { AuditFilter } from '../../queries/audit';
 import { useStaffList } from '../../queries/staff';
@@ -23,7 +24,8 @@ interface Props {
 export function AuditFilterBar({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { data: staffList = [] } = useStaffList();
-  const [openCriterion, setOpenCriterion] = useState<keyof AuditFilter>();
+  const [openCriterion, setOpenCriterion] =
+    useState<(typeof CRITERIA)[number]>();
   const [patientName, setPatientName] = useState('');
   const { staff, patient, from, to } = filter;
   const valueLabels = {
@@ -43,6 +45,17 @@ export function AuditFilterBar({ filter, onChange }: Props): ReactElement {
 
   return (
     <>
+      <SegmentedControl<'all' | 'changes'>
+        label={t('settings.audit.scope.label')}
+        options={[
+          { value: 'all', label: t('settings.audit.scope.all') },
+          { value: 'changes', label: t('settings.audit.scope.changes') },
+        ]}
+        value={filter.changesOnly ? 'changes' : 'all'}
+        onChange={scope =>
+          onChange({ ...filter, changesOnly: scope === 'changes' })
+        }
+      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
