@@ -142,6 +142,27 @@ test("after midnight offline, Home shows an assigned patient's visit of the new 
   await expect(page.getByRole('button', { name: '伊藤 茂' })).toBeVisible();
 });
 
+test('a record of last week is edited offline', async ({
+  station,
+  openDevice,
+}) => {
+  const patient = await station.createPatient({ name: '伊藤 茂' });
+  const visit = await station.createVisit(patient, {
+    start: getInstant(9, 0, -7),
+  });
+  await station.submitRecord(visit, { body: BODY });
+  const { page, setOnline } = await openDevice(station.nurse);
+  await waitUntilCached(page, patient);
+  await setOnline(false);
+  await openPatient(page, '伊藤 茂');
+  await getButton(page, '過去の記録').click();
+  await page.getByRole('button', { name: BODY }).click();
+
+  await getButton(page, '編集する').click();
+
+  await expect(getButton(page, '変更を提出する')).toBeVisible();
+});
+
 test('an emergency visit is created, recorded and photographed offline', async ({
   station,
   openDevice,

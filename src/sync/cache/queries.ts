@@ -95,13 +95,14 @@ export class CachedQueries {
     };
   }
 
+  /** Starts where the recent records do, since editing a record needs its visit. */
   getPatientVisitsQuery(patientId: string): QueryDefinition<Visit[]> {
     return {
       queryKey: ['visit', 'list', { patientId }],
       queryFn: () =>
         this.listVisits({
           patient: patientId,
-          from: addDays(this.getToday(), -1),
+          from: this.getFirstRecentDate(),
         }),
     };
   }
@@ -110,7 +111,7 @@ export class CachedQueries {
     return {
       queryKey: ['record', 'list', { patientId }],
       queryFn: () => {
-        const from = addDays(this.getToday(), 1 - RECENT_RECORD_DAY_COUNT);
+        const from = this.getFirstRecentDate();
         return listAllPages(page =>
           this.api.GET('/patients/{id}/records', {
             params: { path: { id: patientId }, query: { from, ...page } },
@@ -146,5 +147,9 @@ export class CachedQueries {
 
   getToday(): string {
     return getTokyoDate(this.clock.getTime());
+  }
+
+  private getFirstRecentDate(): string {
+    return addDays(this.getToday(), 1 - RECENT_RECORD_DAY_COUNT);
   }
 }
