@@ -81,6 +81,8 @@ export const editor: typeof source = {
   notice: {
     restored: 'Opened the draft on this phone',
     cancelledVisit: 'This visit was cancelled, so it needs no billing.',
+    futureVisit: 'This visit is not until {{date}}',
+    assignedToOther: 'This visit is assigned to {{name}}',
     recordedByOther: '{{name}} has already submitted a record of this visit',
     locked:
       'This record is locked. Changing its billing or times needs a new confirmation.',
@@ -133,7 +135,7 @@ export const editor: typeof source = {
     importFailed: 'This photo could not be added. Please try again.',
     unavailable: 'The photo could not be loaded',
     caption: 'Caption',
-    captionPlaceholder: 'Example: sacral redness, 2×3 cm',
+    captionPlaceholder: 'e.g. sacral redness, 2×3 cm',
     addCaption: 'Add caption',
     editCaption: 'Edit caption',
     remove: 'Delete',

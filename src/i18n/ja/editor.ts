@@ -53,7 +53,7 @@ export const editor = {
   templates: {
     label: '定型文',
     empty: '定型文は未登録です。管理者が登録すると、選ぶだけで記録できます。',
-    unavailable: '定型文を読み込めませんでした。タップしてもう一度試す',
+    unavailable: '定型文を読み込めませんでした。タップして再読み込み',
   },
   body: {
     label: '本文',
@@ -81,6 +81,8 @@ export const editor = {
   notice: {
     restored: 'この端末の下書きを開きました',
     cancelledVisit: 'キャンセルされた訪問です。算定なしで提出できます。',
+    futureVisit: '{{date}}の訪問です。まだ訪問日になっていません',
+    assignedToOther: '{{name}}さんが担当する訪問です',
     recordedByOther: '{{name}}さんがこの訪問の記録を提出済みです',
     locked: '確定済みの記録です。算定や時間を変えると再確定が必要です。',
     autosaveFailed:

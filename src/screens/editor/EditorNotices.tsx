@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VisitRecord } from '../../api/schema.generated';
 import { Banner } from '../../components/Banner';
+import { getTokyoDate } from '../../domain/calendar';
 import {
   isEffectiveRecord,
   type EditRestriction,
 } from '../../domain/visitRecord';
+import { useToday } from '../../hooks/useNow';
+import { formatShortDate } from '../../i18n/formatters';
 import { useStaffName } from '../../queries/staff';
 import type { Draft } from '../../sync/drafts/draft';
 import { HandoverBanner } from '../patients/HandoverBanner';
@@ -27,12 +30,15 @@ export function EditorNotices({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
+  const today = useToday();
+  const visitDate = getTokyoDate(visit.start);
   const isLocked = visitRecords.some(
     ({ id, status }) => id === recordId && status === 'locked',
   );
   const otherRecord = visitRecords.find(
     record => record.authorId !== authorId && isEffectiveRecord(record),
   );
+  const isFirstRecord = submittedAt === null && !otherRecord;
   return (
     <>
       {refusal && (
@@ -65,6 +71,21 @@ export function EditorNotices({
           tone="info"
           message={t('editor.notice.recordedByOther', {
             name: getStaffName(otherRecord.authorId),
+          })}
+        />
+      )}
+      {isFirstRecord && visitDate > today && (
+        <Banner
+          message={t('editor.notice.futureVisit', {
+            date: formatShortDate(visitDate),
+          })}
+        />
+      )}
+      {isFirstRecord && visit.staffId !== authorId && (
+        <Banner
+          tone="info"
+          message={t('editor.notice.assignedToOther', {
+            name: getStaffName(visit.staffId),
           })}
         />
       )}

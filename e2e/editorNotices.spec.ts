@@ -1,0 +1,34 @@
+import { openVisit } from './support/editorActions';
+import { getInstant } from './support/editorData';
+import { expect, test } from './support/editorFixtures';
+import { updateStoredVisit } from './support/schedule';
+
+test('the editor warns about a visit of a later date', async ({
+  station,
+  visit,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.nurse);
+  await openVisit(page);
+
+  await updateStoredVisit(station.admin, visit, {
+    start: getInstant(13, 0, 7),
+  });
+
+  await expect(page.getByText('まだ訪問日になっていません')).toBeVisible();
+});
+
+test('the editor names the colleague whom the visit is assigned to', async ({
+  station,
+  visit,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.nurse);
+  await openVisit(page);
+
+  await updateStoredVisit(station.admin, visit, {
+    staffId: station.admin.profile.id,
+  });
+
+  await expect(page.getByText('中村 恵さんが担当する訪問です')).toBeVisible();
+});
