@@ -84,13 +84,14 @@ test('a visit that a colleague recorded opens the record view', async ({
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test("Home lists another date's local draft", async ({
+test("Home lists and counts another date's local draft", async ({
   station,
   openDevice,
 }) => {
   await scheduleVisit(station, '山田 花子', '13:00', {
     start: parseTime('13:00', '2026-01-13'),
   });
+  await scheduleVisit(station, '鈴木 一郎', '15:00');
   const { page } = await openDevice(
     station.nurse,
     startClockAt(parseTime('12:00')),
@@ -105,6 +106,7 @@ test("Home lists another date's local draft", async ({
   await expect(getVisitRow(page, '山田 花子')).toHaveText(
     /1\/13（火）13:00下書き/,
   );
+  await expect(page.getByTestId('home')).toContainText('下書き1');
 });
 
 test('a visit at 8:30 in Tokyo is listed on its Tokyo date on a phone in Los Angeles', async ({

@@ -74,7 +74,11 @@ export function HomeScreen(): ReactElement {
         {visits && <VisitNotices query={visitsQuery} />}
         {isAdmin && <SetupChecklist onAddVisit={addVisit} />}
         {entries.length > 0 && (
-          <SummaryTiles entries={entries} isToday={isToday} />
+          <SummaryTiles
+            entries={entries}
+            isToday={isToday}
+            otherDraftCount={otherDraftEntries.length}
+          />
         )}
         {isAdmin && <AdminAlerts />}
         {!visits && <QueryPlaceholder query={visitsQuery} />}

@@ -15,10 +15,16 @@ interface Props {
   onOpen(entry: AgendaEntry): void;
 }
 
+interface SummaryTilesProps extends Omit<Props, 'onOpen'> {
+  /** The drafts that Home lists below the visits. */
+  otherDraftCount: number;
+}
+
 export function SummaryTiles({
   entries,
   isToday,
-}: Omit<Props, 'onOpen'>): ReactElement {
+  otherDraftCount,
+}: SummaryTilesProps): ReactElement {
   const { t } = useTranslation();
   const visits = entries.map(entry => entry.visit);
   const recordedCount = visits.filter(
@@ -35,7 +41,10 @@ export function SummaryTiles({
           value: String(countActiveVisits(visits)),
         },
         { label: t('home.tiles.recorded'), value: String(recordedCount) },
-        { label: t('home.tiles.drafts'), value: String(draftCount) },
+        {
+          label: t('home.tiles.drafts'),
+          value: String(draftCount + otherDraftCount),
+        },
       ]}
     />
   );
