@@ -106,7 +106,7 @@ export const patients: typeof source = {
       pulse: 'Pulse',
       bloodPressure: 'BP',
       spo2: 'SpO₂',
-      weight: 'Weight',
+      weight: 'Wt',
     },
     chartLabel: '{{measure}} chart (readings: {{total}})',
     empty: 'No {{measure}} readings in the last {{days}} days',

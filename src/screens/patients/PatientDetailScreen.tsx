@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Deferred } from '../../components/Deferred';
@@ -25,11 +26,15 @@ import { InstructionBanner } from './InstructionWarning';
 import { formatPatientNo } from './patientText';
 import { TrendCard } from './trend/TrendCard';
 
+/** In a narrower window, the icon would wrap the label of New Record. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function PatientDetailScreen({
   navigation,
   route,
 }: MainScreenProps<'PatientDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { patientId } = route.params;
   const query = usePatient(patientId);
   const records = useRecentRecords(patientId);
@@ -89,7 +94,7 @@ export function PatientDetailScreen({
           />
           <Button
             label={t('patients.detail.newRecord')}
-            icon={PenLine}
+            icon={width >= MIN_WIDTH_FOR_ICON ? PenLine : undefined}
             onPress={() => setIsChoosingVisit(true)}
           />
         </ButtonRow>
