@@ -241,7 +241,7 @@ test("an admin's Home lists the instructions that expire within 14 days", async 
   });
   const { page } = await openDevice(station.admin);
 
-  await getButton(page, '指示書の期限が近い・切れた利用者 1人').click();
+  await getButton(page, '指示書の更新が必要な利用者 1人').click();
 
   await expect(getButton(page, /山田 花子.*残り14日/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { billing as source } from '../ja/billing';
 
-const AGENCY_NOT_NOTIFIED = 'The agency has no notification for this';
+const AGENCY_NOT_NOTIFIED = 'The station has no notification for this';
 
 export const billing: typeof source = {
   title: 'Billing',
@@ -96,7 +96,7 @@ export const billing: typeof source = {
     enhancedType1: AGENCY_NOT_NOTIFIED,
     enhancedType2: AGENCY_NOT_NOTIFIED,
     enhancedType3: AGENCY_NOT_NOTIFIED,
-    notEnhanced: 'An enhanced agency bills its own item',
+    notEnhanced: 'An enhanced station bills its own item',
     nursingSystem1: AGENCY_NOT_NOTIFIED,
     nursingSystem2: AGENCY_NOT_NOTIFIED,
     anyNursingSystem: AGENCY_NOT_NOTIFIED,

@@ -53,7 +53,7 @@ export const sync: typeof source = {
     unsentMessage:
       'Some of your work has not been sent. Signing out erases it, and this cannot be undone.',
     waiting: 'Waiting to send: {{value}}',
-    drafts: 'Unfinished records: {{value}}',
+    drafts: 'Drafts: {{value}}',
     confirm: 'Sign out',
     confirmErase: 'Erase and sign out',
   },

@@ -200,7 +200,7 @@ export const billing = {
   },
   alerts: {
     unconfirmed: '{{month}}の算定 未確定{{recordCount}}件',
-    expiring: '指示書の期限が近い・切れた利用者 {{patientCount}}人',
+    expiring: '指示書の更新が必要な利用者 {{patientCount}}人',
     expiringTitle: '指示書の期限',
     endsOn: '{{date}}まで',
   },

@@ -67,7 +67,7 @@ export const patients = {
     badgeLastDay: '指示書 本日まで',
     badgeExpired: '指示書 期限切れ',
     bannerRemaining: '指示書の期限まで残り{{days}}日（{{date}}まで）',
-    bannerLastDay: '指示書の期限は本日（{{date}}）までです',
+    bannerLastDay: '指示書の期限は本日（{{date}}）です',
     bannerExpired: '指示書の期限が切れています（{{date}}まで）',
   },
   detail: {

@@ -54,6 +54,6 @@ export const records = {
     before: '変更前',
     after: '変更後',
     none: 'なし',
-    billingFacts: '算定の前提',
+    billingFacts: '算定条件',
   },
 };

@@ -51,7 +51,7 @@ export const sync = {
     unsentMessage:
       'まだ送信されていない内容があります。サインアウトすると消去され、元には戻せません。',
     waiting: '送信待ち {{value}}件',
-    drafts: '書きかけの記録 {{value}}件',
+    drafts: '下書き {{value}}件',
     confirm: 'サインアウト',
     confirmErase: '消去してサインアウト',
   },
