@@ -10,17 +10,38 @@ const VIEWPORTS = [
 const SETTLE_TIME_MS = 350;
 const LOCALES = { ja: 'ja-JP', en: 'en-US' };
 
-/** Doubles the size of all text, as the phone's largest font setting does for text without a cap. */
+/**
+ * Scales all text as the phone's font setting does. react-native-web drops the props that cap the
+ * scale, so they are read from the React components that render each element.
+ */
+function setFontScale(page: Page, scale: number) {
+  return page.evaluate(fontScale => {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[dir="auto"]',
+    )) {
+      const fiberKey = Object.keys(element).find(key =>
+        key.startsWith('__reactFiber'),
+      );
+      let cappedScale = fontScale;
+      let fiber = element[fiberKey].return;
+      while (fiber && typeof fiber.type !== 'string') {
+        const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
+          fiber.memoizedProps ?? {};
+        cappedScale = Math.min(
+          cappedScale,
+          allowFontScaling ? maxFontSizeMultiplier : 1,
+        );
+        fiber = fiber.return;
+      }
+      element.style.zoom = String(cappedScale);
+    }
+  }, scale);
+}
+
 async function captureLargeText(page: Page, path: string) {
-  await page.evaluate(() => {
-    const style = Object.assign(document.createElement('style'), {
-      id: 'large-text',
-    });
-    style.textContent = 'div[dir="auto"], h1, input, textarea { zoom: 2 }';
-    document.head.append(style);
-  });
+  await setFontScale(page, 2);
   await page.screenshot({ path });
-  await page.evaluate(() => document.getElementById('large-text')?.remove());
+  await setFontScale(page, 1);
 }
 
 /**
