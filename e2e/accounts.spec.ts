@@ -5,13 +5,11 @@ import {
 } from '../dev/client/accounts';
 import {
   enterMailedCode,
-  getButton,
-  getField,
-  getTab,
   signInFromWelcome,
   submitCredentials,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getTab } from './support/locators';
 import { createEmail } from './support/station';
 
 const UNKNOWN_ACCOUNT_TITLE = '事業所に追加を 依頼してください';

@@ -1,11 +1,7 @@
 import { MINUTE_MS } from '../src/domain/calendar';
-import {
-  getButton,
-  getTab,
-  leaveApp,
-  setUnlockResult,
-} from './support/accountActions';
-import { expect, test as base, type Device } from './support/fixtures';
+import { leaveApp, setUnlockResult } from './support/deviceControls';
+import { test as base, expect, type Device } from './support/fixtures';
+import { getButton, getTab } from './support/locators';
 
 const LOCK_TITLE = 'ロックされています';
 

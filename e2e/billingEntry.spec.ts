@@ -1,24 +1,24 @@
 import type { Page } from '@playwright/test';
-import { createInstant, getMonth } from '../src/domain/calendar';
 import {
-  billVisit,
   CODES,
-  createInstructedPatient,
   FIRST_DAY_CODES,
-  setAgencyFlags,
-  setStartHour,
-} from './support/billing';
+} from '../src/domain/billing/testSupport/codes';
+import { createInstant, getMonth } from '../src/domain/calendar';
+import { billVisit, createInstructedPatient } from './support/billingData';
 import {
   applyBilling,
-  getButton,
   openVisit,
   recordVisit,
+  setStartHour,
   submitRecord,
   typeBody,
 } from './support/editorActions';
-import { getInstant, getStoredRecord, listRecords } from './support/editorData';
 import { expect, test } from './support/fixtures';
-import { getToday, type Station } from './support/station';
+import { getButton } from './support/locators';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
+import { setAgencyFlags } from './support/serverWrites';
+import type { Station } from './support/station';
+import { getInstant, getToday } from './support/time';
 
 const getItem = (page: Page, name: string) =>
   page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
@@ -84,7 +84,7 @@ test("one tap applies the month's first items, and they are stored", async ({
 
   await expect
     .poll(async () =>
-      (await getStoredRecord(station, visit))?.billingEntries.map(
+      (await getVisitRecord(station, visit))?.billingEntries.map(
         entry => entry.amount,
       ),
     )
@@ -165,7 +165,7 @@ test('a therapist lowers the units, and the row follows', async ({
   await submitRecord(page);
 
   await expect
-    .poll(async () => (await getStoredRecord(station, visit))?.billingEntries)
+    .poll(async () => (await getVisitRecord(station, visit))?.billingEntries)
     .toMatchObject([{ code: CODES.therapy, quantity: 2, amount: 293 }]);
 });
 
@@ -215,7 +215,7 @@ test('two offline nurses bill the same monthly addition: both records arrive, an
 
   for (const visit of visits) {
     await expect
-      .poll(() => listRecords(station, visit))
+      .poll(() => listVisitRecords(station, visit))
       .toMatchObject([
         {
           billingEntries: expect.arrayContaining([

@@ -1,17 +1,18 @@
 import {
+  CODES,
+  FIRST_DAY_CODES,
+} from '../src/domain/billing/testSupport/codes';
+import { openReview } from './support/billingActions';
+import {
   billTwoVisits,
   billVisit,
-  CODES,
   createInstructedPatient,
-  createLastMonthInstant,
-  FIRST_DAY_CODES,
-  getLastMonth,
-  listSharedFiles,
-  openReview,
-} from './support/billing';
-import { getButton } from './support/editorActions';
-import { lockRecord } from './support/editorData';
+} from './support/billingData';
+import { listSharedFiles } from './support/deviceControls';
 import { expect, test } from './support/fixtures';
+import { getButton, getTab } from './support/locators';
+import { lockRecord } from './support/serverWrites';
+import { createLastMonthInstant, getLastMonth } from './support/time';
 
 function sumCsvColumn(csv: string, columnName: string) {
   const [header, ...rows] = csv
@@ -73,7 +74,7 @@ test("a patient's records reach the share sheet as a PDF", async ({
 }) => {
   await billTwoVisits(station);
   const { page } = await openDevice(station.nurse);
-  await page.getByRole('tab', { name: '利用者' }).click();
+  await getTab(page, '利用者').click();
   await page.getByRole('button', { name: '山田 花子' }).click();
   await getButton(page, '過去の記録').click();
 

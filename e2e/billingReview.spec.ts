@@ -1,23 +1,25 @@
 import type { Page } from '@playwright/test';
-import { addDays } from '../src/domain/calendar';
 import {
-  billTwoVisits,
-  billVisit,
   CODES,
   FIRST_DAY_CODES,
   LATER_DAY_CODES,
+} from '../src/domain/billing/testSupport/codes';
+import { addDays } from '../src/domain/calendar';
+import { openReview } from './support/billingActions';
+import {
+  billTwoVisits,
+  billVisit,
   createInstructedPatient,
-  createLastMonthInstant,
-  getRecord,
-  openReview,
-  setAgencyFlags,
-} from './support/billing';
-import { lockRecord, updateRecord } from './support/editorData';
+} from './support/billingData';
 import { expect, test } from './support/fixtures';
-import { getToday } from './support/station';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
+import { getButton } from './support/locators';
+import { getStoredRecord } from './support/serverReads';
+import {
+  lockRecord,
+  setAgencyFlags,
+  updateRecord,
+} from './support/serverWrites';
+import { createLastMonthInstant, getToday } from './support/time';
 
 async function askToConfirmAll(page: Page) {
   await getButton(page, 'すべて選択').click();
@@ -26,7 +28,7 @@ async function askToConfirmAll(page: Page) {
 
 async function confirmAll(page: Page) {
   await askToConfirmAll(page);
-  await getButton(page, /^確定する$/).click();
+  await getButton(page, '確定する').click();
 }
 
 test('confirming locks the records against their author', async ({
@@ -40,7 +42,7 @@ test('confirming locks the records against their author', async ({
   await confirmAll(page);
 
   await expect(page.getByRole('radio', { name: '確定済み 2' })).toBeVisible();
-  expect((await getRecord(station, first)).status).toBe('locked');
+  expect((await getStoredRecord(station, first)).status).toBe('locked');
   await expect(
     updateRecord(station.nurse, first, { body: '追記' }),
   ).rejects.toThrow('status=403');
@@ -60,7 +62,7 @@ test('bulk confirmation leaves a flagged record, which is confirmed singly', asy
   await getButton(page, '指摘のまま確定する').click();
 
   await expect(page.getByText('未確定の記録はありません')).toBeVisible();
-  expect((await getRecord(station, later)).status).toBe('locked');
+  expect((await getStoredRecord(station, later)).status).toBe('locked');
 });
 
 test('a record changed since it was shown is reported and not confirmed', async ({
@@ -73,12 +75,12 @@ test('a record changed since it was shown is reported and not confirmed', async 
   await askToConfirmAll(page);
 
   await updateRecord(station.nurse, later, { body: '追記' });
-  await getButton(page, /^確定する$/).click();
+  await getButton(page, '確定する').click();
 
   await expect(
     page.getByText(/1件は確定していません：山田 花子 \d+\/17/),
   ).toBeVisible();
-  expect((await getRecord(station, later)).status).toBe('submitted');
+  expect((await getStoredRecord(station, later)).status).toBe('submitted');
 });
 
 test("a change to a confirmed record's billing needs confirming again", async ({
@@ -93,12 +95,12 @@ test("a change to a confirmed record's billing needs confirming again", async ({
   await getButton(page, /山田 花子.*8,550円/).click();
 
   await getButton(page, '算定項目を変更').click();
-  await getButton(page, 'その他の項目を表示').click();
+  await getButton(page, /その他の項目を表示/).click();
   await page.getByRole('checkbox', { name: /^情報提供療養費1/ }).click();
   await getButton(page, '保存する').click();
 
   await expect(getButton(page, 'この記録を確定する')).toBeVisible();
-  expect(await getRecord(station, later)).toMatchObject({
+  expect(await getStoredRecord(station, later)).toMatchObject({
     status: 'submitted',
     body: later.body,
     billingEntries: [...LATER_DAY_CODES, CODES.municipalityInformation].map(
@@ -121,13 +123,13 @@ test('a back-dated visit flags a confirmed record, and one tap corrects it', asy
   );
   const { page } = await openDevice(station.admin);
   await openReview(page);
-  await getButton(page, '確定済みの記録1件にも指摘があります').click();
+  await getButton(page, /確定済みの記録1件にも指摘があります/).click();
   await getButton(page, /今月は\d+\/3に算定済みです/).click();
 
   await getButton(page, '修正する').click();
 
   await expect(getButton(page, 'この記録を確定する')).toBeVisible();
-  const actual = (await getRecord(station, first)).billingEntries.map(
+  const actual = (await getStoredRecord(station, first)).billingEntries.map(
     entry => entry.code,
   );
   expect(actual).toEqual(LATER_DAY_CODES);
@@ -241,7 +243,7 @@ test("an admin's Home lists the instructions that expire within 14 days", async 
   });
   const { page } = await openDevice(station.admin);
 
-  await getButton(page, '指示書の更新が必要な利用者 1人').click();
+  await getButton(page, /指示書の更新が必要な利用者 1人/).click();
 
   await expect(getButton(page, /山田 花子.*残り14日/)).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { signIn } from '../dev/client/accounts';
 import {
   applyBilling,
   getBodyInput,
-  getButton,
   openVisit,
   submitRecord,
   takePhoto,
@@ -12,14 +11,10 @@ import {
   typeBody,
   typeVital,
 } from './support/editorActions';
-import {
-  getStoredRecord,
-  listRecords,
-  lockRecord,
-  updateRecord,
-  voidRecord,
-} from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton } from './support/locators';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
+import { lockRecord, updateRecord, voidRecord } from './support/serverWrites';
 
 const LOCAL_BODY = '意識清明。\n家族に説明。';
 const SAVED_BODY = '意識清明。\n主治医へ報告。';
@@ -84,7 +79,7 @@ test.describe('after an admin has saved first', () => {
     await getButton(page, SUBMIT_CHOICES).click();
 
     await expect
-      .poll(() => getStoredRecord(station, visit))
+      .poll(() => getVisitRecord(station, visit))
       .toMatchObject({ body: SAVED_BODY, vitals: { tempC: 36.7 }, version: 3 });
   });
 
@@ -96,7 +91,7 @@ test.describe('after an admin has saved first', () => {
     await submitRecord(page);
 
     await expect
-      .poll(() => getStoredRecord(station, visit))
+      .poll(() => getVisitRecord(station, visit))
       .toMatchObject({ body: expected });
   });
 
@@ -113,7 +108,7 @@ test.describe('after an admin has saved first', () => {
     station,
     visit,
   }) => {
-    await updateRecord(station.admin, await getStoredRecord(station, visit), {
+    await updateRecord(station.admin, await getVisitRecord(station, visit), {
       body: '再度の修正。',
     });
 
@@ -124,7 +119,7 @@ test.describe('after an admin has saved first', () => {
     await getButton(page, SUBMIT_CHOICES).click();
 
     await expect
-      .poll(() => getStoredRecord(station, visit))
+      .poll(() => getVisitRecord(station, visit))
       .toMatchObject({ body: LOCAL_BODY, version: 4 });
   });
 });
@@ -149,7 +144,7 @@ test('a queued record conflicts with one from another device, and keeps its phot
   await getButton(page, SUBMIT_CHOICES).click();
 
   await expect
-    .poll(() => listRecords(station, visit))
+    .poll(() => listVisitRecords(station, visit))
     .toMatchObject([{ body: LOCAL_BODY, photos: [{ caption: '' }] }]);
 });
 

@@ -1,12 +1,9 @@
-import { getTab } from './support/accountActions';
-import { getButton, recordVisit } from './support/editorActions';
-import { createPreviousRecord } from './support/editorData';
+import { listStorageKeys, readStorage } from './support/deviceControls';
+import { recordVisit } from './support/editorActions';
 import { expect, test } from './support/editorFixtures';
-import {
-  listStorageKeys,
-  readStorage,
-  waitUntilCached,
-} from './support/syncActions';
+import { getButton, getTab } from './support/locators';
+import { createPreviousRecord } from './support/recordData';
+import { waitUntilCached } from './support/syncActions';
 
 const BODY = '仙骨部に発赤あり。';
 /** Profile, staff, templates, billing codes, assigned patients and today's own visits. */

@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
+import { setStorageFailing } from './support/deviceControls';
 import {
   applyBilling,
   fillRecord,
   getBodyInput,
-  getButton,
   getVitalValue,
   openVisit,
   recordVisit,
@@ -11,18 +10,14 @@ import {
   tapSubmit,
   typeBody,
 } from './support/editorActions';
-import { createTemplate, getStoredRecord } from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton } from './support/locators';
+import { createTemplate } from './support/recordData';
+import { getVisitRecord } from './support/serverReads';
 
 const BODY = '仙骨部に発赤あり。';
 const RESTORED_NOTICE = 'この端末の下書きを開きました';
 const MAX_UNSAVED_TIME_MS = 1000;
-
-function setStorageFailing(page: Page, isFailing: boolean) {
-  return page.evaluate(value => {
-    window.standIns.failsStorageWrites = value;
-  }, isFailing);
-}
 
 test('input from a second before a kill is recovered', async ({
   station,
@@ -93,7 +88,7 @@ test('a saved draft is submitted later as the same record', async ({
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ status: 'submitted', body: BODY, version: 2 });
 });
 
@@ -115,7 +110,7 @@ test('a storage failure is shown, and the record is submitted once it ends', asy
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ body: BODY });
 });
 
@@ -140,7 +135,7 @@ test("a visit is recorded offline when the patient's history was never downloade
   await setOnline(true);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ body: BODY });
 });
 

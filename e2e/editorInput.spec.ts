@@ -1,7 +1,6 @@
 import {
   applyBilling,
   getBodyInput,
-  getButton,
   getVitalValue,
   openVisit,
   recordVisit,
@@ -9,13 +8,10 @@ import {
   typeBody,
   typeVital,
 } from './support/editorActions';
-import {
-  createPreviousRecord,
-  createTemplate,
-  getStoredRecord,
-  listRecords,
-} from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton, getTab } from './support/locators';
+import { createPreviousRecord, createTemplate } from './support/recordData';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
 
 test.describe('templates', () => {
   test.beforeEach(({ station }) => createTemplate(station));
@@ -84,7 +80,7 @@ test.describe('vitals', () => {
     const error = page.getByTestId('vital-spo2').getByRole('alert');
     await expect(error).toHaveText('50〜100の範囲で入力してください');
     await expect(error).toBeInViewport();
-    expect(await listRecords(station, visit)).toEqual([]);
+    expect(await listVisitRecords(station, visit)).toEqual([]);
   });
 
   test('a held stepper repeats up to the maximum', async ({
@@ -116,7 +112,7 @@ test.describe('vitals', () => {
     await getButton(page, '下書き保存').click();
 
     await expect
-      .poll(() => getStoredRecord(station, visit))
+      .poll(() => getVisitRecord(station, visit))
       .toMatchObject({
         status: 'draft',
         vitals: { tempC: 36.5, pulse: null, bpSys: null, weightKg: null },
@@ -135,7 +131,7 @@ test.describe('vitals', () => {
     await getButton(page, '38.6').click();
     await getButton(page, '測定なし').click();
 
-    await expect(page.getByRole('tab', { name: '体温・38.6' })).toBeVisible();
+    await expect(getTab(page, '体温・38.6')).toBeVisible();
     await expect(
       page.getByRole('tab', { selected: true }),
     ).toHaveAccessibleName('血圧 上・測定なし');
@@ -154,7 +150,7 @@ test.describe('text', () => {
     await recordVisit(page, body);
 
     await expect
-      .poll(() => getStoredRecord(station, visit))
+      .poll(() => getVisitRecord(station, visit))
       .toMatchObject({ body });
   });
 

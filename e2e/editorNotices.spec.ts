@@ -1,7 +1,7 @@
 import { openVisit } from './support/editorActions';
-import { getInstant } from './support/editorData';
 import { expect, test } from './support/editorFixtures';
-import { updateStoredVisit } from './support/schedule';
+import { updateVisit } from './support/serverWrites';
+import { getInstant } from './support/time';
 
 test('the editor warns about a visit of a later date', async ({
   station,
@@ -11,7 +11,7 @@ test('the editor warns about a visit of a later date', async ({
   const { page } = await openDevice(station.nurse);
   await openVisit(page);
 
-  await updateStoredVisit(station.admin, visit, {
+  await updateVisit(station.admin, visit, {
     start: getInstant(13, 0, 7),
   });
 
@@ -26,7 +26,7 @@ test('the editor names the colleague whom the visit is assigned to', async ({
   const { page } = await openDevice(station.nurse);
   await openVisit(page);
 
-  await updateStoredVisit(station.admin, visit, {
+  await updateVisit(station.admin, visit, {
     staffId: station.admin.profile.id,
   });
 

@@ -5,22 +5,17 @@ import {
   applyBilling,
   fillRecord,
   getBodyInput,
-  getButton,
   getVitalValue,
   openVisit,
   submitRecord,
   tapSubmit,
   typeBody,
 } from './support/editorActions';
-import {
-  createPreviousRecord,
-  createTemplate,
-  getInstant,
-  getStoredRecord,
-  listRecords,
-  startClockAt,
-} from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton } from './support/locators';
+import { createPreviousRecord, createTemplate } from './support/recordData';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
+import { getInstant, startClockAt } from './support/time';
 
 const MAX_ROUTINE_TAP_COUNT = 14;
 
@@ -64,8 +59,8 @@ test('a routine visit is recorded from Home back to Home in at most 14 taps', as
 
   await expect(page.getByText('本日の訪問')).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(MAX_ROUTINE_TAP_COUNT);
-  await expect.poll(() => listRecords(station, visit)).toHaveLength(1);
-  const actual = await getStoredRecord(station, visit);
+  await expect.poll(() => listVisitRecords(station, visit)).toHaveLength(1);
+  const actual = await getVisitRecord(station, visit);
   expect(actual).toMatchObject({
     status: 'submitted',
     vitals: {
@@ -120,7 +115,7 @@ test('a visit that is cancelled while open needs no billing', async ({
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ status: 'submitted', billingEntries: [] });
 });
 
@@ -163,7 +158,9 @@ test('a double tap on Submit sends one write', async ({
   });
 
   await expect(page.getByText('保存済み')).toBeVisible();
-  expect(await listRecords(station, visit)).toMatchObject([{ version: 1 }]);
+  expect(await listVisitRecords(station, visit)).toMatchObject([
+    { version: 1 },
+  ]);
 });
 
 test('a visit written up on the next day keeps its planned times', async ({
@@ -182,8 +179,8 @@ test('a visit written up on the next day keeps its planned times', async ({
 
   await submitRecord(page);
 
-  await expect.poll(() => listRecords(station, visit)).toHaveLength(1);
-  const { startedAt, endedAt } = await getStoredRecord(station, visit);
+  await expect.poll(() => listVisitRecords(station, visit)).toHaveLength(1);
+  const { startedAt, endedAt } = await getVisitRecord(station, visit);
   expect([startedAt, endedAt!].map(toIsoString)).toEqual([
     getInstant(13, 0),
     getInstant(14, 0),
@@ -223,7 +220,7 @@ test('a submitted record is edited without a way back to draft', async ({
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({
       body: '状態に変化なし。',
       handoverNote: '発赤を確認',

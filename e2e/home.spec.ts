@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getBodyInput } from './support/editorActions';
-import { startClockAt } from './support/editorData';
 import { expect, test } from './support/fixtures';
-import { parseTime, scheduleVisit } from './support/schedule';
-import { pressButton, selectOption } from './support/scheduleFixtures';
+import { pressButton, selectOption } from './support/locators';
+import { parseTime, scheduleVisit } from './support/scheduleData';
+import { startClockAt } from './support/time';
 
 const getVisitRow = (page: Page, patientName: string) =>
   page.getByRole('button', { name: patientName });

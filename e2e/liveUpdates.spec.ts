@@ -1,7 +1,8 @@
-import { getTab } from './support/accountActions';
-import { createPreviousRecord, getInstant } from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getTab } from './support/locators';
+import { createPreviousRecord } from './support/recordData';
 import { getIdleBadge, waitUntilCached } from './support/syncActions';
+import { getInstant } from './support/time';
 
 test('a visit that the office adds appears on Home', async ({
   station,

@@ -1,18 +1,13 @@
-import type { Page } from '@playwright/test';
 import { readMailedCode } from '../dev/client/accounts';
 import {
   enterMailedCode,
-  getButton,
-  getField,
-  getTab,
   openSetting,
   submitCredentials,
 } from './support/accountActions';
 import { recordVisit } from './support/editorActions';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getTab, pressButton } from './support/locators';
 import { createEmail } from './support/station';
-
-const goBack = (page: Page) => getButton(page, '戻る').click();
 
 test('a new agency gets its first record from a nurse to the admin, through the screens alone', async ({
   backend,
@@ -40,7 +35,7 @@ test('a new agency gets its first record from a nurse to the admin, through the 
       await getField(admin, 'メールアドレス').fill(nurseEmail);
       await getButton(admin, '招待メールを送る').click();
       await expect(admin.getByText('招待中 1人')).toBeVisible();
-      await goBack(admin);
+      await pressButton(admin, '戻る');
       return readMailedCode(backend, nurseEmail);
     });
 
@@ -53,7 +48,7 @@ test('a new agency gets its first record from a nurse to the admin, through the 
     await admin.getByRole('radio', { name: '医療保険' }).click();
     await getButton(admin, '保存する').click();
     await expect(getButton(admin, '過去の記録')).toBeVisible();
-    await goBack(admin);
+    await pressButton(admin, '戻る');
   });
 
   await test.step('the admin gives the nurse a visit today', async () => {

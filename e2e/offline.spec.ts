@@ -1,32 +1,27 @@
 import type { Page } from '@playwright/test';
 import { getData } from '../dev/client/apiClient';
-import { getTab } from './support/accountActions';
 import {
   applyBilling,
-  getButton,
   openVisit,
   recordVisit,
   submitRecord,
   takePhoto,
   typeBody,
 } from './support/editorActions';
-import {
-  createPreviousRecord,
-  createTemplate,
-  getInstant,
-  getStoredRecord,
-  listRecords,
-} from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton, getTab } from './support/locators';
+import { createPreviousRecord, createTemplate } from './support/recordData';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
 import {
   getIdleBadge,
   getWaitingBadge,
   waitUntilCached,
 } from './support/syncActions';
+import { getInstant } from './support/time';
 
 const BODY = '仙骨部に発赤あり。';
 
-async function openPatient(page: Page, name = '山田 花子') {
+async function openPatientByName(page: Page, name = '山田 花子') {
   await getTab(page, '利用者').click();
   await page.getByRole('button', { name }).click();
 }
@@ -69,7 +64,7 @@ test('a record that is queued when the app is killed arrives once', async ({
   await setOnline(true);
 
   await expect(getIdleBadge(page, 'saved')).toBeVisible();
-  expect(await listRecords(station, visit)).toMatchObject([
+  expect(await listVisitRecords(station, visit)).toMatchObject([
     { body: BODY, version: 1 },
   ]);
 });
@@ -103,7 +98,7 @@ test.describe('after a cold start without a network', () => {
   });
 
   test('the chart and past records are shown', async () => {
-    await openPatient(page);
+    await openPatientByName(page);
     await expect(page.getByLabel('体温のグラフ（1件）')).toBeVisible();
 
     await getButton(page, '過去の記録').click();
@@ -154,7 +149,7 @@ test('a record of last week is edited offline', async ({
   const { page, setOnline } = await openDevice(station.nurse);
   await waitUntilCached(page, patient);
   await setOnline(false);
-  await openPatient(page, '伊藤 茂');
+  await openPatientByName(page, '伊藤 茂');
   await getButton(page, '過去の記録').click();
   await page.getByRole('button', { name: BODY }).click();
 
@@ -171,7 +166,7 @@ test('an emergency visit is created, recorded and photographed offline', async (
   const { page, setOnline } = await openDevice(station.nurse);
   await waitUntilCached(page, patient);
   await setOnline(false);
-  await openPatient(page, '伊藤 茂');
+  await openPatientByName(page, '伊藤 茂');
   await getButton(page, '新しい記録').click();
   await page.getByRole('dialog').getByText('緊急訪問').click();
   await getButton(page, 'いまから訪問を記録する').click();
@@ -215,7 +210,7 @@ test('a second offline visit does not bill the first-day fee again', async ({
 
   await expect(getIdleBadge(page, 'saved')).toBeVisible();
   const listAmounts = async (target: { id: string }) =>
-    (await getStoredRecord(station, target))?.billingEntries.map(
+    (await getVisitRecord(station, target))?.billingEntries.map(
       ({ amount }) => amount,
     );
   expect(await listAmounts(visit)).toContain(7440);
@@ -248,6 +243,8 @@ test('two nurses who record one visit offline both keep their records', async ({
 
   await expect(getIdleBadge(first.page, 'saved')).toBeVisible();
   await expect(getIdleBadge(second.page, 'saved')).toBeVisible();
-  const actual = (await listRecords(station, visit)).map(({ body }) => body);
+  const actual = (await listVisitRecords(station, visit)).map(
+    ({ body }) => body,
+  );
   expect(actual.sort()).toEqual(['佐藤の記録', '鈴木の記録']);
 });

@@ -1,17 +1,14 @@
-import {
-  getTab,
-  openSetting,
-  signInFromWelcome,
-} from './support/accountActions';
-import { getButton, recordVisit } from './support/editorActions';
-import { getStoredRecord, listRecords } from './support/editorData';
+import { openSetting, signInFromWelcome } from './support/accountActions';
+import { listStorageKeys } from './support/deviceControls';
+import { recordVisit } from './support/editorActions';
 import { expect, test } from './support/editorFixtures';
 import type { Device } from './support/fixtures';
+import { getButton, getTab } from './support/locators';
+import { getVisitRecord, listVisitRecords } from './support/serverReads';
+import { revokeSession } from './support/serverWrites';
 import {
   getIdleBadge,
   getWaitingBadge,
-  listStorageKeys,
-  revokeSession,
   waitUntilCached,
 } from './support/syncActions';
 
@@ -50,7 +47,7 @@ test('"Retry now" ends a long back-off', async ({ station, visit }) => {
   await getButton(page, 'いますぐ再送').click();
 
   await expect(page.getByText('送信待ちはありません')).toBeVisible();
-  expect(await getStoredRecord(station, visit)).toMatchObject({ body: BODY });
+  expect(await getVisitRecord(station, visit)).toMatchObject({ body: BODY });
 });
 
 test.describe('a record that needs attention', () => {
@@ -74,7 +71,7 @@ test.describe('a record that needs attention', () => {
     await getButton(device.page, '破棄する').click();
 
     await expect(getIdleBadge(device.page, 'saved')).toBeVisible();
-    expect(await listRecords(station, visit)).toMatchObject([
+    expect(await listVisitRecords(station, visit)).toMatchObject([
       { body: '別の端末の記録' },
     ]);
   });
@@ -109,10 +106,10 @@ test("a second person on the same phone sees and erases nothing of the first one
   await expect(page.getByText('山田 花子')).toHaveCount(0);
   await openSetting(page, 'サインアウト');
   await getButton(page.getByRole('dialog'), 'サインアウト').click();
-  expect(await listRecords(station, visit)).toEqual([]);
+  expect(await listVisitRecords(station, visit)).toEqual([]);
   await signInFromWelcome(page, backend, station.nurse.profile.email);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ body: BODY, authorId: station.nurse.profile.id });
 });

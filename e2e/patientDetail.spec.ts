@@ -3,11 +3,12 @@ import { addDays, createInstant } from '../src/domain/calendar';
 import { expect, test } from './support/fixtures';
 import {
   getVisibleText,
-  openPatient,
   pressButton,
-  submitPastRecord,
-} from './support/patientScreens';
-import { getToday } from './support/station';
+  pressButtonContaining,
+} from './support/locators';
+import { openPatient } from './support/patientActions';
+import { submitPastRecord } from './support/recordData';
+import { getToday } from './support/time';
 
 for (const [daysRemaining, expected] of [
   [14, '指示書の期限まで残り14日'],
@@ -60,7 +61,7 @@ test('the latest handover note is shown and opens its record', async ({
   const { page } = await openDevice(station.nurse);
   await openPatient(page, patient);
 
-  await pressButton(page, '申し送り：発赤を写真で確認');
+  await pressButtonContaining(page, '申し送り：発赤を写真で確認');
 
   await expect(getVisibleText(page, '仙骨部に発赤あり。')).toBeVisible();
 });
@@ -100,7 +101,7 @@ test('New Record creates a visit offline, which arrives later', async ({
 
   await pressButton(page, '新しい記録');
   await page.getByRole('radio', { name: '緊急訪問' }).click();
-  await pressButton(page, 'いまから訪問を記録する');
+  await pressButtonContaining(page, 'いまから訪問を記録する');
   await expect(page.getByRole('button', { name: '提出する' })).toBeVisible();
   await setOnline(true);
 

@@ -2,16 +2,17 @@ import type { Page } from '@playwright/test';
 import { getData } from '../dev/client/apiClient';
 import type { Patient, PatientInput } from '../src/api/schema.generated';
 import { addDays, createInstant } from '../src/domain/calendar';
-import { expect, test as base } from './support/fixtures';
+import { test as base, expect } from './support/fixtures';
 import {
   getField,
-  getStoredPatient,
   getVisibleText,
-  openPatient,
   pressButton,
-  updatePatient,
-} from './support/patientScreens';
-import { getToday } from './support/station';
+  pressButtonContaining,
+} from './support/locators';
+import { openPatient } from './support/patientActions';
+import { getStoredPatient } from './support/serverReads';
+import { updatePatient } from './support/serverWrites';
+import { getToday } from './support/time';
 
 async function openEditForm(page: Page, patient: Patient) {
   await openPatient(page, patient);
@@ -148,7 +149,7 @@ test('a special instruction of 15 days is refused', async ({
     specialInstructions: [{ start: '2027-01-01', end: '2027-01-14' }],
   });
 
-  await pressButton(page, '2027/1/14まで');
+  await pressButtonContaining(page, '2027/1/14まで');
   await page.getByRole('dialog').getByLabel('1月15日').click();
 
   await expect(page.getByRole('alert')).toHaveText('特別指示は14日以内です');

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
-import { getData } from '../dev/client/apiClient';
 import { addDays } from '../src/domain/calendar';
 import { expect, test } from './support/fixtures';
-import {
-  getField,
-  openPatientList,
-  pressButton,
-} from './support/patientScreens';
-import { getToday } from './support/station';
+import { getButton, getField, pressButton } from './support/locators';
+import { openPatientList } from './support/patientActions';
+import { listStoredPatients } from './support/serverReads';
+import { getToday } from './support/time';
 
 /** Opens the form and fills the required fields for 山田 花子. */
 async function startNewPatient(page: Page, birthDate = '昭和17年4月2日') {
@@ -17,10 +14,6 @@ async function startNewPatient(page: Page, birthDate = '昭和17年4月2日') {
   await getField(page, 'ふりがな').fill('やまだ');
   await getField(page, '生年月日').fill(birthDate);
   await page.getByRole('radio', { name: '医療保険' }).click();
-}
-
-async function listStoredPatients(station) {
-  return (await getData(station.admin.api.GET('/patients'))).items;
 }
 
 test('acceptance check 2: a created patient is found by kana', async ({
@@ -143,7 +136,7 @@ test('every field is stored in its clean form', async ({
   await page.getByRole('checkbox', { name: '佐藤 美咲' }).click();
   await page.getByRole('checkbox', { name: '別表7の疾病等' }).click();
   await pressButton(page, '特別指示を追加');
-  await page.getByRole('button', { name: '今日', exact: true }).click();
+  await getButton(page, '今日').click();
 
   await pressButton(page, '保存する');
 

@@ -1,11 +1,8 @@
 import { addDays } from '../src/domain/calendar';
 import { expect, test } from './support/fixtures';
-import {
-  getVisibleText,
-  openPatientList,
-  pressButton,
-} from './support/patientScreens';
-import { getToday } from './support/station';
+import { getVisibleText, pressButton } from './support/locators';
+import { openPatientList } from './support/patientActions';
+import { getToday } from './support/time';
 
 const SEARCH_CASES = [
   ['やま', '山田 太郎'],

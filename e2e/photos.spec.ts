@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
   fillRecord,
-  getButton,
   openVisit,
   submitRecord,
   takePhoto,
   tapVisit,
 } from './support/editorActions';
-import { getStoredRecord } from './support/editorData';
 import { expect, test } from './support/editorFixtures';
+import { getButton } from './support/locators';
+import { getVisitRecord } from './support/serverReads';
 
 const BODY = '仙骨部に発赤あり。';
 
@@ -48,7 +48,7 @@ test('acceptance check 9: a photo taken offline is pending, then uploaded after 
   await setOnline(true);
 
   await expect(getPhotoTile(page, '送信済み')).toBeVisible();
-  expect((await getStoredRecord(station, visit)).photos).toHaveLength(1);
+  expect((await getVisitRecord(station, visit)).photos).toHaveLength(1);
 });
 
 test('a photo and its caption are uploaded after a restart', async ({
@@ -71,7 +71,7 @@ test('a photo and its caption are uploaded after a restart', async ({
   await setOnline(true);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ photos: [{ caption: '仙骨部' }] });
 });
 
@@ -93,7 +93,7 @@ test('an uploaded photo is removed from its record', async ({
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ photos: [] });
 });
 
@@ -155,7 +155,7 @@ test('a large image of another format named .jpg is stored downsized', async ({
   await submitRecord(page);
 
   await expect
-    .poll(() => getStoredRecord(station, visit))
+    .poll(() => getVisitRecord(station, visit))
     .toMatchObject({ photos: [{ width: 2048, height: 1024 }] });
 });
 

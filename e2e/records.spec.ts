@@ -1,22 +1,23 @@
 import type { Page } from '@playwright/test';
 import type { Patient } from '../src/api/schema.generated';
 import { submitRecord, typeBody } from './support/editorActions';
-import { lockRecord, updateRecord } from './support/editorData';
 import { expect, test } from './support/fixtures';
 import {
   getField,
   getVisibleText,
-  openPatient,
   pressButton,
-  submitPastRecord,
-} from './support/patientScreens';
+  pressButtonContaining,
+} from './support/locators';
+import { openPatient } from './support/patientActions';
+import { submitPastRecord } from './support/recordData';
+import { lockRecord, updateRecord } from './support/serverWrites';
 
 const getCards = (page: Page) =>
   page.getByRole('button', { name: '佐藤 美咲・定期訪問' });
 
 async function openPastRecords(page: Page, patient: Patient) {
   await openPatient(page, patient);
-  await pressButton(page, '過去の記録');
+  await pressButtonContaining(page, '過去の記録');
 }
 
 async function openLatestRecord(page: Page, patient: Patient) {
@@ -105,7 +106,7 @@ test('the change history shows who changed what', async ({
   const { page } = await openDevice(station.nurse);
   await openLatestRecord(page, patient);
 
-  await pressButton(page, '変更履歴');
+  await pressButtonContaining(page, '変更履歴');
 
   await expect(page.getByTestId('revision')).toHaveText([
     /^中村 恵.*変更体温 ℃変更前36\.5変更後37\.5$/,

@@ -1,13 +1,9 @@
 import { expect } from './support/fixtures';
-import {
-  getVisitTile,
-  listStoredStarts,
-  listStoredVisits,
-  parseTime,
-  scheduleVisit,
-  startDrag,
-} from './support/schedule';
-import { pressButton, selectOption, test } from './support/scheduleFixtures';
+import { pressButton, selectOption } from './support/locators';
+import { getVisitTile, startDrag } from './support/scheduleActions';
+import { parseTime, scheduleVisit } from './support/scheduleData';
+import { test } from './support/scheduleFixtures';
+import { listStoredStarts, listStoredVisits } from './support/serverReads';
 
 test('the day view opens at the working day', async ({ openSchedule }) => {
   const { page } = await openSchedule();

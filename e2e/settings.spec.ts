@@ -1,15 +1,10 @@
 import { getData } from '../dev/client/apiClient';
 import { addMonths, getMonth } from '../src/domain/calendar';
 import { formatLongDate } from '../src/i18n/formatters';
-import {
-  getButton,
-  getField,
-  getTab,
-  openSetting,
-  signInFromWelcome,
-} from './support/accountActions';
+import { openSetting, signInFromWelcome } from './support/accountActions';
 import { expect, test } from './support/fixtures';
-import { getToday } from './support/station';
+import { getButton, getField, getTab } from './support/locators';
+import { getToday } from './support/time';
 
 test('the language follows the phone', async ({ openDevice }) => {
   const { page } = await openDevice(undefined, { locale: 'en-US' });

@@ -3,14 +3,12 @@ import { createAccount, readMailedCode } from '../dev/client/accounts';
 import { getData } from '../dev/client/apiClient';
 import {
   enterMailedCode,
-  getButton,
-  getField,
-  getTab,
   openSetting,
-  setNurseActive,
   submitCredentials,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getTab } from './support/locators';
+import { setStaffActive } from './support/serverWrites';
 import { createEmail } from './support/station';
 
 async function openStaffMember(page: Page, name: string) {
@@ -130,7 +128,7 @@ test('a deactivated nurse can be reactivated', async ({
   station,
   openDevice,
 }) => {
-  await setNurseActive(station, false);
+  await setStaffActive(station, station.nurse, false);
   const { page } = await openDevice(station.admin);
   await openStaffMember(page, '佐藤 美咲');
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getData } from '../dev/client/apiClient';
-import { getButton, getField, getTab } from './support/accountActions';
-import { expect, test as base } from './support/fixtures';
+import { test as base, expect } from './support/fixtures';
+import { getButton, getField, getTab } from './support/locators';
+import { listTemplates } from './support/serverReads';
 import type { Station } from './support/station';
 
 const STARTER_NAMES = [
@@ -27,10 +28,6 @@ const test = base.extend<{ listPage: Page }>({
     await provide(page);
   },
 });
-
-async function listTemplates(station: Station) {
-  return (await getData(station.admin.api.GET('/templates'))).items;
-}
 
 async function openNewTemplate(station: Station, page: Page) {
   const template = await getData(

@@ -1,13 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { colors } from '../src/theme';
-import { voidRecord } from './support/editorData';
 import { expect, test } from './support/fixtures';
-import {
-  getVisibleText,
-  openPatient,
-  pressButton,
-  submitPastRecord,
-} from './support/patientScreens';
+import { getVisibleText, pressButton } from './support/locators';
+import { openPatient } from './support/patientActions';
+import { submitPastRecord } from './support/recordData';
+import { voidRecord } from './support/serverWrites';
 
 const getChart = (page: Page) => page.getByRole('img', { name: 'のグラフ' });
 

@@ -1,15 +1,10 @@
 /** What was typed but not sent survives every interruption of the session. */
 import type { Page } from '@playwright/test';
-import {
-  causeRenderError,
-  getButton,
-  getField,
-  leaveApp,
-  setNurseActive,
-  setUnlockResult,
-  signInFromWelcome,
-} from './support/accountActions';
-import { expect, test as base } from './support/fixtures';
+import { causeRenderError, signInFromWelcome } from './support/accountActions';
+import { leaveApp, setUnlockResult } from './support/deviceControls';
+import { test as base, expect } from './support/fixtures';
+import { getButton, getField } from './support/locators';
+import { setStaffActive } from './support/serverWrites';
 
 const BODY = '仙骨部に発赤あり。';
 
@@ -77,10 +72,10 @@ test('a deactivated nurse can keep a draft until reactivation', async ({
   editorPage: page,
 }) => {
   await keepDraft(page);
-  await setNurseActive(station, false);
+  await setStaffActive(station, station.nurse, false);
 
   await getButton(page, '消去せずにサインイン画面へ').click();
-  await setNurseActive(station, true);
+  await setStaffActive(station, station.nurse, true);
   await signInFromWelcome(page, backend, station.nurse.profile.email);
 
   await expect(await openEditor(page)).toHaveValue(BODY);
@@ -92,12 +87,12 @@ test('a deactivated nurse’s draft is erased once they confirm', async ({
   editorPage: page,
 }) => {
   await keepDraft(page);
-  await setNurseActive(station, false);
+  await setStaffActive(station, station.nurse, false);
   await expect(page.getByText('下書きが1件あります')).toBeVisible();
 
   await getButton(page, 'サインアウト').click();
   await getButton(page, '消去してサインアウト').click();
-  await setNurseActive(station, true);
+  await setStaffActive(station, station.nurse, true);
   await signInFromWelcome(page, backend, station.nurse.profile.email);
 
   await expect(await openEditor(page)).toHaveValue('');

@@ -1,19 +1,11 @@
-import { startClockAt } from './support/editorData';
 import { expect } from './support/fixtures';
-import {
-  getVisitTile,
-  listStoredStarts,
-  listStoredVisits,
-  parseTime,
-  scheduleVisit,
-  updateStoredVisit,
-} from './support/schedule';
-import {
-  pressButton,
-  selectOption,
-  selectStartTime,
-  test,
-} from './support/scheduleFixtures';
+import { getTab, pressButton, selectOption } from './support/locators';
+import { getVisitTile, selectStartTime } from './support/scheduleActions';
+import { parseTime, scheduleVisit } from './support/scheduleData';
+import { test } from './support/scheduleFixtures';
+import { listStoredStarts, listStoredVisits } from './support/serverReads';
+import { updateVisit } from './support/serverWrites';
+import { startClockAt } from './support/time';
 
 test.describe('a series from 1/7 to 2/4 whose visit of 1/28 is recorded', () => {
   test.beforeEach(async ({ station }) => {
@@ -98,7 +90,7 @@ test.describe('a series from 1/7 to 2/4 whose visit of 1/28 is recorded', () => 
     await selectOption(page, '30');
     await selectOption(page, 'この回以降すべて');
     const visit = (await listStoredVisits(station))[1]!;
-    await updateStoredVisit(station.admin, visit, { durationMin: 90 });
+    await updateVisit(station.admin, visit, { durationMin: 90 });
 
     await pressButton(page, '保存する');
     await pressButton(page, 'この端末の変更で保存');
@@ -118,7 +110,7 @@ test.describe('a series from 1/7 to 2/4 whose visit of 1/28 is recorded', () => 
       station.nurse,
       startClockAt(parseTime('14:00')),
     );
-    await page.getByRole('tab', { name: '利用者' }).click();
+    await getTab(page, '利用者').click();
     await pressButton(page, /^山田 花子/);
     await pressButton(page, '編集');
 

@@ -1,19 +1,14 @@
 import { expect } from './support/fixtures';
+import { pressButton, selectOption } from './support/locators';
+import { fillNewVisit, getVisitTile } from './support/scheduleActions';
 import {
-  deactivateStaff,
-  getVisitTile,
   INSTRUCTION_PERIOD,
-  listStoredStarts,
-  listStoredVisits,
   parseTime,
   scheduleVisit,
-} from './support/schedule';
-import {
-  fillNewVisit,
-  pressButton,
-  selectOption,
-  test,
-} from './support/scheduleFixtures';
+} from './support/scheduleData';
+import { test } from './support/scheduleFixtures';
+import { listStoredStarts, listStoredVisits } from './support/serverReads';
+import { setStaffActive } from './support/serverWrites';
 
 const PATIENT_NAME = '伊藤 茂';
 
@@ -172,7 +167,7 @@ test('a staff member who was deactivated meanwhile gets a field error and stores
   await fillNewVisit(page, PATIENT_NAME, '10:00');
   await pressButton(page, /^担当者/);
   await pressButton(page, /^高木 遥/);
-  await deactivateStaff(station, colleague);
+  await setStaffActive(station, colleague, false);
 
   await pressButton(page, '保存する');
 

@@ -1,20 +1,15 @@
 import { expect } from './support/fixtures';
-import {
-  deactivateStaff,
-  getVisitTile,
-  listStoredStarts,
-  listStoredVisits,
-  parseTime,
-  scheduleVisit,
-  startDrag,
-  updateStoredVisit,
-} from './support/schedule';
+import { getTab, pressButton } from './support/locators';
 import {
   fillNewVisit,
-  pressButton,
+  getVisitTile,
   selectStartTime,
-  test,
-} from './support/scheduleFixtures';
+  startDrag,
+} from './support/scheduleActions';
+import { parseTime, scheduleVisit } from './support/scheduleData';
+import { test } from './support/scheduleFixtures';
+import { listStoredStarts, listStoredVisits } from './support/serverReads';
+import { setStaffActive, updateVisit } from './support/serverWrites';
 
 const REFUSAL_MESSAGE = '山田 花子さんの予定を送信できませんでした';
 const CONFLICT_CHOICES = [
@@ -72,7 +67,7 @@ for (const { choice, expected } of CONFLICT_CHOICES) {
     const { page } = await openSchedule();
     await getVisitTile(page, '山田 花子').click();
     await selectStartTime(page, '15:00');
-    await updateStoredVisit(station.admin, visit, {
+    await updateVisit(station.admin, visit, {
       start: parseTime('10:00'),
     });
 
@@ -96,8 +91,8 @@ for (const { choice, expected } of CONFLICT_CHOICES) {
     await getVisitTile(page, '山田 花子').click();
     await selectStartTime(page, '15:00');
     await pressButton(page, '保存する');
-    await page.getByRole('tab', { name: '予定' }).waitFor();
-    await updateStoredVisit(station.admin, visit, {
+    await getTab(page, '予定').waitFor();
+    await updateVisit(station.admin, visit, {
       start: parseTime('10:00'),
     });
     await setOnline(true);
@@ -128,8 +123,8 @@ test('a queued visit that the server refuses can be corrected', async ({
   await pressButton(page, /^高木 遥/);
   await setOnline(false);
   await pressButton(page, '保存する');
-  await deactivateStaff(station, colleague);
-  await page.getByRole('tab', { name: '予定' }).waitFor();
+  await setStaffActive(station, colleague, false);
+  await getTab(page, '予定').waitFor();
   await setOnline(true);
 
   await pressButton(page, REFUSAL_MESSAGE);
@@ -151,7 +146,7 @@ test("an untouched form follows a colleague's change", async ({
   const { page } = await openSchedule();
   await getVisitTile(page, '山田 花子').click();
 
-  await updateStoredVisit(station.admin, visit, { start: parseTime('10:00') });
+  await updateVisit(station.admin, visit, { start: parseTime('10:00') });
 
   await expect(
     page.getByRole('button', { name: '開始時刻・10:00' }),

@@ -1,6 +1,6 @@
+import { signIn } from '../../dev/client/accounts';
 import { expect, test } from '../support/fixtures';
 import { editValidRecord, startNodePhone } from '../support/nodePhone';
-import { signIn } from '../../dev/client/accounts';
 
 test('of two concurrent PUTs with one version, one is stored and one conflicts', async ({
   backend,

@@ -1,17 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
-import { expect, test as base } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { findFreePort, waitUntil } from '../../dev/launcher/network';
 import { startTemporaryBackend } from '../../dev/launcher/temporaryBackend';
 import type { Visit } from '../../src/api/schema.generated';
 import type { TestPhone } from '../../src/sync/testSupport/testPhone';
-import { listRecords } from '../support/editorData';
 import {
   listCachedBodies,
   startNodePhone,
   submitFromPhone,
 } from '../support/nodePhone';
+import { listVisitRecords } from '../support/serverReads';
 import { createStation, type Station } from '../support/station';
 
 const RECOVERY_TIMEOUT_MS = 45_000;
@@ -82,7 +82,7 @@ test('a record is saved and read while Redis is down', async ({ outage }) => {
   const outcome = await submitFromPhone(author, visit, '停止中の記録');
 
   expect(outcome).toEqual({ type: 'sent' });
-  expect(await listRecords(station, visit)).toMatchObject([
+  expect(await listVisitRecords(station, visit)).toMatchObject([
     { body: '停止中の記録' },
   ]);
 });

@@ -3,16 +3,11 @@ import {
   readMailedCode,
   TEST_PASSWORD,
 } from '../../dev/client/accounts';
-import {
-  causeRenderError,
-  getButton,
-  getField,
-  getTab,
-  leaveApp,
-  setNurseActive,
-  setUnlockResult,
-} from '../support/accountActions';
+import { causeRenderError } from '../support/accountActions';
+import { leaveApp, setUnlockResult } from '../support/deviceControls';
 import { expect } from '../support/fixtures';
+import { getButton, getField, getTab } from '../support/locators';
+import { setStaffActive } from '../support/serverWrites';
 import { createEmail } from '../support/station';
 import { defineScreenshots } from './capture';
 
@@ -109,7 +104,7 @@ defineScreenshots('deactivation', async context => {
   await getButton(page, t('common.back')).click();
   await getButton(page, t('editor.leave.keep')).click();
 
-  await setNurseActive(station, false);
+  await setStaffActive(station, station.nurse, false);
   await page.getByText(t('auth.deactivated.title')).waitFor();
   await capture(page, 'deactivated');
   await getButton(page, t('auth.signOut')).click();

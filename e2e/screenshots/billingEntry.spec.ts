@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
-import { createInstant, getMonth } from '../../src/domain/calendar';
 import {
-  billVisit,
   CODES,
-  createInstructedPatient,
   FIRST_DAY_CODES,
-  setAgencyFlags,
+} from '../../src/domain/billing/testSupport/codes';
+import { createInstant, getMonth } from '../../src/domain/calendar';
+import { billVisit, createInstructedPatient } from '../support/billingData';
+import {
+  applyBilling,
+  openVisit,
   setStartHour,
-} from '../support/billing';
-import { applyBilling, getButton, openVisit } from '../support/editorActions';
+} from '../support/editorActions';
 import { expect } from '../support/fixtures';
-import { getToday } from '../support/station';
+import { getButton } from '../support/locators';
+import { setAgencyFlags } from '../support/serverWrites';
+import { getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
 /** Scrolls on the smallest phone, so that the section stays in view as the capture enlarges it. */

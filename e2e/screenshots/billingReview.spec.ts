@@ -1,16 +1,19 @@
-import { addDays } from '../../src/domain/calendar';
 import {
-  billVisit,
   CODES,
   FIRST_DAY_CODES,
   LATER_DAY_CODES,
-  createInstructedPatient,
-  createLastMonthInstant,
-  setAgencyFlags,
-} from '../support/billing';
-import { lockRecord, updateRecord } from '../support/editorData';
+} from '../../src/domain/billing/testSupport/codes';
+import { addDays } from '../../src/domain/calendar';
+import { billVisit, createInstructedPatient } from '../support/billingData';
 import { expect } from '../support/fixtures';
-import { getToday, type Station } from '../support/station';
+import { getTab } from '../support/locators';
+import {
+  lockRecord,
+  setAgencyFlags,
+  updateRecord,
+} from '../support/serverWrites';
+import type { Station } from '../support/station';
+import { createLastMonthInstant, getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
 /** Returns a clean, unconfirmed record. */
@@ -132,7 +135,7 @@ defineScreenshots(
   async ({ station, openDevice, capture, t }) => {
     await billLastMonth(station);
     const { page, setOnline } = await openDevice(station.nurse);
-    await page.getByRole('tab', { name: t('common.tabs.Patients') }).click();
+    await getTab(page, t('common.tabs.Patients')).click();
     await page.getByRole('button', { name: /山田 花子/ }).click();
     await page.getByRole('button', { name: t('records.list.title') }).click();
     await page

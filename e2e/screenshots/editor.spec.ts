@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { addDays } from '../../src/domain/calendar';
 import {
   applyBilling,
-  getButton,
   getVitalValue,
   openVisit,
   submitRecord,
@@ -10,18 +10,13 @@ import {
   typeBody,
   typeVital,
 } from '../support/editorActions';
-import {
-  createPreviousRecord,
-  createTemplate,
-  getInstant,
-  getStoredRecord,
-  lockRecord,
-  startClockAt,
-  updateRecord,
-} from '../support/editorData';
 import { expect } from '../support/fixtures';
-import { getToday, type Station } from '../support/station';
-import { addDays } from '../../src/domain/calendar';
+import { getButton } from '../support/locators';
+import { createPreviousRecord, createTemplate } from '../support/recordData';
+import { getVisitRecord } from '../support/serverReads';
+import { lockRecord, updateRecord } from '../support/serverWrites';
+import type { Station } from '../support/station';
+import { getInstant, getToday, startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
 
 const COMMON_TEXT = '意識清明、会話良好。\n皮膚の状態：発赤。\n';
@@ -198,7 +193,7 @@ defineScreenshots('conflict', async ({ station, openDevice, capture, t }) => {
   await tapSubmit(page, t);
   await expect(page.getByText(t('editor.conflict.title'))).toBeVisible();
   await capture(page, 'conflict');
-  await lockRecord(station, await getStoredRecord(station, visit));
+  await lockRecord(station, await getVisitRecord(station, visit));
   await expect(page.getByText(t('editor.readOnly.locked'))).toBeVisible();
   await capture(page, 'editor-locked-with-unsent-text');
   await getButton(page, t('editor.readOnly.discard')).click();

@@ -1,9 +1,9 @@
 import { getBodyInput } from '../support/editorActions';
-import { startClockAt } from '../support/editorData';
 import { expect } from '../support/fixtures';
-import { parseTime } from '../support/schedule';
+import { parseTime } from '../support/scheduleData';
+import { startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
-import { createCrowdedDay, createNurseDay } from './scheduleData';
+import { createCrowdedDay, createNurseDay } from './sampleSchedules';
 
 defineScreenshots('home', async ({ station, openDevice, capture, t }) => {
   await createNurseDay(station);

@@ -1,14 +1,11 @@
 import { listSeedPatients } from '../../dev/seed/patients';
 import { addDays, createInstant } from '../../src/domain/calendar';
-import {
-  getField,
-  openPatient,
-  openPatientList,
-  pressButton,
-  submitPastRecord,
-  updatePatient,
-} from '../support/patientScreens';
-import { getToday, type Station } from '../support/station';
+import { getField, pressButton } from '../support/locators';
+import { openPatient, openPatientList } from '../support/patientActions';
+import { submitPastRecord } from '../support/recordData';
+import { updatePatient } from '../support/serverWrites';
+import type { Station } from '../support/station';
+import { getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
 /** `[daysAgo, tempC, bpSys]` */

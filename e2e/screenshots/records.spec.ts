@@ -1,10 +1,8 @@
 import { submitRecord, takePhoto } from '../support/editorActions';
-import { lockRecord, updateRecord, voidRecord } from '../support/editorData';
-import {
-  openPatient,
-  pressButton,
-  submitPastRecord,
-} from '../support/patientScreens';
+import { pressButton, pressButtonContaining } from '../support/locators';
+import { openPatient } from '../support/patientActions';
+import { submitPastRecord } from '../support/recordData';
+import { lockRecord, updateRecord, voidRecord } from '../support/serverWrites';
 import { defineScreenshots } from './capture';
 
 const VITALS = { tempC: 36.5, pulse: 72, bpSys: 128, bpDia: 74, spo2: 97 };
@@ -15,7 +13,7 @@ defineScreenshots('records', async ({ station, openDevice, capture, t }) => {
   const goBack = () => pressButton(page, t('common.back'));
   await openPatient(page, patient, t);
   await capture(page, 'patient-detail-minimal');
-  await pressButton(page, t('records.list.title'));
+  await pressButtonContaining(page, t('records.list.title'));
   await capture(page, 'records-empty');
 
   const latestRecord = await submitPastRecord(station, patient, 2, {
@@ -46,7 +44,7 @@ defineScreenshots('records', async ({ station, openDevice, capture, t }) => {
   await page.getByText(t('common.recordStatus.locked')).nth(1).waitFor();
   await capture(page, 'records');
 
-  await pressButton(page, '仙骨部に2cm');
+  await pressButtonContaining(page, '仙骨部に2cm');
   await capture(page, 'record');
   await page.mouse.wheel(0, 3000);
   await capture(page, 'record-end');
@@ -55,23 +53,23 @@ defineScreenshots('records', async ({ station, openDevice, capture, t }) => {
   await capture(page, 'record-void');
   await pressButton(page, t('common.cancel'));
 
-  await pressButton(page, t('records.revisions.title'));
+  await pressButtonContaining(page, t('records.revisions.title'));
   await capture(page, 'record-revisions');
   await goBack();
   await goBack();
 
-  await pressButton(page, 'インスリン');
+  await pressButtonContaining(page, 'インスリン');
   await capture(page, 'record-voided');
 
   await setOnline(false);
-  await pressButton(page, t('records.revisions.title'));
+  await pressButtonContaining(page, t('records.revisions.title'));
   await capture(page, 'record-revisions-offline');
   await goBack();
   await goBack();
 
   await setOnline(true);
-  await pressButton(page, '仙骨部に2cm');
-  await pressButton(page, new RegExp(`^${t('records.detail.edit')}$`));
+  await pressButtonContaining(page, '仙骨部に2cm');
+  await pressButton(page, t('records.detail.edit'));
   await takePhoto(page, t);
   await setOnline(false);
   await submitRecord(page, t);

@@ -1,22 +1,18 @@
 import type { Page } from '@playwright/test';
-import { startClockAt } from '../support/editorData';
-import {
-  getVisitTile,
-  parseTime,
-  scheduleVisit,
-  startDrag,
-  updateStoredVisit,
-} from '../support/schedule';
-import { pressButton, selectOption } from '../support/scheduleFixtures';
+import { getTab, pressButton, selectOption } from '../support/locators';
+import { getVisitTile, startDrag } from '../support/scheduleActions';
+import { parseTime, scheduleVisit } from '../support/scheduleData';
+import { updateVisit } from '../support/serverWrites';
+import { startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
 import {
   createBusyWeek,
   createCrowdedDay,
   createNurseDay,
-} from './scheduleData';
+} from './sampleSchedules';
 
 async function openSchedule(page: Page, tabName: string) {
-  await page.getByRole('tab', { name: tabName }).click();
+  await getTab(page, tabName).click();
   await getVisitTile(page, '山田 花子').waitFor();
 }
 
@@ -104,7 +100,7 @@ defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
   await page.getByRole('button', { name: '佐藤 美咲' }).click();
   await capture(page, 'visit-staff');
   await page.keyboard.press('Escape');
-  const movedVisit = await updateStoredVisit(station.admin, visit, {
+  const movedVisit = await updateVisit(station.admin, visit, {
     start: parseTime('14:00'),
   });
   await saveForm();
@@ -121,7 +117,7 @@ defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
   await capture(page, 'visit-cancelled');
   await pressButton(page, t('common.back'));
 
-  await updateStoredVisit(station.admin, movedVisit, { durationMin: 40 });
+  await updateVisit(station.admin, movedVisit, { durationMin: 40 });
   await setOnline(true);
   const refusalBanner = page.getByRole('button', {
     name: t('schedule.refused', { name: '山田 花子' }),
@@ -140,7 +136,7 @@ defineScreenshots(
       station.nurse,
       startClockAt(parseTime('8:00')),
     );
-    await page.getByRole('tab', { name: t('common.tabs.Patients') }).click();
+    await getTab(page, t('common.tabs.Patients')).click();
     await pressButton(page, /^山田 花子/);
     await pressButton(page, t('common.edit'));
     await selectOption(page, t('patients.status.hospitalized'));

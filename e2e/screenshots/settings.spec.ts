@@ -1,10 +1,7 @@
 import { signIn } from '../../dev/client/accounts';
-import {
-  getButton,
-  getTab,
-  openSetting,
-  setNurseActive,
-} from '../support/accountActions';
+import { openSetting } from '../support/accountActions';
+import { getButton, getTab } from '../support/locators';
+import { setStaffActive } from '../support/serverWrites';
 import { createEmail } from '../support/station';
 import { defineScreenshots } from './capture';
 
@@ -69,7 +66,7 @@ defineScreenshots('staff', async ({ station, openDevice, capture, t }) => {
       role: 'nurse',
     },
   });
-  await setNurseActive(station, false);
+  await setStaffActive(station, station.nurse, false);
   const { page } = await openDevice(station.admin);
   const press = key => getButton(page, t(key)).click();
   await openSetting(page, t('staff.title'), t('common.tabs.Settings'));

@@ -1,21 +1,21 @@
-import { getTab, openSetting } from '../support/accountActions';
+import { openSetting } from '../support/accountActions';
+import { listStorageKeys } from '../support/deviceControls';
 import {
   applyBilling,
-  getButton,
   openVisit,
   recordVisit,
   submitRecord,
   takePhoto,
   typeBody,
 } from '../support/editorActions';
-import { getInstant } from '../support/editorData';
 import { expect } from '../support/fixtures';
+import { getButton, getTab } from '../support/locators';
 import {
   getIdleBadge,
   getWaitingBadge,
-  listStorageKeys,
   waitUntilCached,
 } from '../support/syncActions';
+import { getInstant } from '../support/time';
 import { defineScreenshots } from './capture';
 
 const BODY = '意識清明、会話良好。仙骨部に発赤あり。';

@@ -1,5 +1,5 @@
 import { getData } from '../../dev/client/apiClient';
-import { getButton, getField, getTab } from '../support/accountActions';
+import { getButton, getField, getTab } from '../support/locators';
 import { defineScreenshots } from './capture';
 
 defineScreenshots('templates', async ({ station, openDevice, capture, t }) => {

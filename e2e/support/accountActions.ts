@@ -1,22 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   readMailedCode,
   TEST_PASSWORD,
   type Backend,
 } from '../../dev/client/accounts';
-import { getData } from '../../dev/client/apiClient';
-import { MINUTE_MS } from '../../src/domain/calendar';
-import type { UnlockResult } from '../../src/services/types';
-import type { Station } from './station';
-
-export const getButton = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-
-export const getField = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const getTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name });
+import { getButton, getField, getTab } from './locators';
 
 /** Opens the Settings tab and presses the row whose text starts with `title`. */
 export async function openSetting(page: Page, title: string, tab = '設定') {
@@ -53,32 +41,6 @@ export async function signInFromWelcome(
   await getButton(page, 'サインイン').click();
   await submitCredentials(page, email, password);
   await enterMailedCode(page, backend, email);
-}
-
-export function setUnlockResult(page: Page, result: UnlockResult) {
-  return page.evaluate(value => {
-    window.standIns.unlockResult = value;
-  }, result);
-}
-
-/** Sends the app to the background for `minuteCount` minutes of the phone's clock. */
-export async function leaveApp(page: Page, minuteCount: number) {
-  const departureTimeMs = await page.evaluate(() => {
-    window.standIns.setLifecycle('background');
-    return Date.now();
-  });
-  await page.clock.setSystemTime(departureTimeMs + minuteCount * MINUTE_MS);
-  await page.evaluate(() => window.standIns.setLifecycle('active'));
-}
-
-export function setNurseActive({ admin, nurse }: Station, active: boolean) {
-  const { id, displayName, role, profession } = nurse.profile;
-  return getData(
-    admin.api.PUT('/staff/{id}', {
-      params: { path: { id } },
-      body: { displayName, role, profession, active },
-    }),
-  );
 }
 
 /** Opens the device list with an answer that the screen cannot render. */

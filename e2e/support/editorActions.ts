@@ -1,15 +1,30 @@
-/** Page actions of the record editor. Each takes `t` for a device that is not in Japanese. */
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { VitalName } from '../../src/domain/vitals';
-import { i18n } from '../../src/i18n';
+import { getButton } from './locators';
+import { translateToJapanese } from './translation';
 
-const japanese = i18n.getFixedT('ja');
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
+/** Changes the hour of the editor's start time. */
+export async function setStartHour(
+  page: Page,
+  hour: number,
+  t = translateToJapanese,
+) {
+  await page
+    .getByRole('button', { name: t('editor.times.start') })
+    .first()
+    .click();
+  await page
+    .getByRole('radio', {
+      name: t('common.calendar.hourOption', { value: hour }),
+      exact: true,
+    })
+    .click();
+  await page
+    .getByRole('button', { name: t('common.done'), exact: true })
+    .click();
 }
 
-export function getBodyInput(page: Page, t = japanese): Locator {
+export function getBodyInput(page: Page, t = translateToJapanese): Locator {
   return page.getByRole('textbox', { name: t('editor.body.label') });
 }
 
@@ -27,13 +42,17 @@ export async function tapVisit(page: Page, patientName = '山田 花子') {
 export async function openVisit(
   page: Page,
   patientName?: string,
-  t = japanese,
+  t = translateToJapanese,
 ) {
   await tapVisit(page, patientName);
   await expect(getBodyInput(page, t)).toBeVisible();
 }
 
-export async function typeBody(page: Page, text: string, t = japanese) {
+export async function typeBody(
+  page: Page,
+  text: string,
+  t = translateToJapanese,
+) {
   await getBodyInput(page, t).fill(text);
 }
 
@@ -42,7 +61,7 @@ export async function typeVital(
   page: Page,
   name: VitalName,
   text: string,
-  t = japanese,
+  t = translateToJapanese,
 ) {
   const picker = page.getByRole('dialog');
   await getVitalValue(page, name).click();
@@ -54,26 +73,26 @@ export async function typeVital(
   }
 }
 
-export async function takePhoto(page: Page, t = japanese) {
+export async function takePhoto(page: Page, t = translateToJapanese) {
   await getButton(page, t('editor.photos.capture')).click();
   await getButton(page, t('editor.camera.shutter')).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, t('editor.photos.capture'))).toBeVisible();
 }
 
-export async function applyBilling(page: Page, t = japanese) {
+export async function applyBilling(page: Page, t = translateToJapanese) {
   await getButton(page, t('billing.section.apply')).click();
 }
 
 /** Taps Submit, on a new or a submitted record, without waiting for the outcome. */
-export async function tapSubmit(page: Page, t = japanese) {
+export async function tapSubmit(page: Page, t = translateToJapanese) {
   await getButton(page, t('editor.submit'))
     .or(getButton(page, t('editor.submitChanges')))
     .click();
 }
 
 /** Taps Submit and waits for the editor to close. */
-export async function submitRecord(page: Page, t = japanese) {
+export async function submitRecord(page: Page, t = translateToJapanese) {
   await tapSubmit(page, t);
   await expect(getBodyInput(page, t)).toBeHidden();
 }
@@ -83,7 +102,7 @@ export async function fillRecord(
   page: Page,
   body: string,
   patientName?: string,
-  t = japanese,
+  t = translateToJapanese,
 ) {
   await openVisit(page, patientName, t);
   await typeBody(page, body, t);
@@ -95,7 +114,7 @@ export async function recordVisit(
   page: Page,
   body: string,
   patientName?: string,
-  t = japanese,
+  t = translateToJapanese,
 ) {
   await fillRecord(page, body, patientName, t);
   await submitRecord(page, t);

@@ -9,7 +9,7 @@ import { addDays, createInstant } from '../../src/domain/calendar';
 import { overlayVisits } from '../../src/sync/outbox/overlay';
 import type { TestPhone } from '../../src/sync/testSupport/testPhone';
 import { editValidRecord } from './nodePhone';
-import { getToday } from './station';
+import { getToday } from './time';
 
 const RESTART_POLL_INTERVAL_MS = 10;
 

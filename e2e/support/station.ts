@@ -13,12 +13,11 @@ import type {
   Visit,
   VisitInput,
 } from '../../src/api/schema.generated';
-import { createInstant, getTokyoDate } from '../../src/domain/calendar';
+import { createInstant } from '../../src/domain/calendar';
+import { getToday } from './time';
 
 /** 訪問看護基本療養費Ⅰ, nurse, up to the third day of the week. */
 export const BASIC_FEE_CODE = '510000110';
-
-export const getToday = () => getTokyoDate(Date.now());
 
 export const createEmail = () => `${randomUUID()}@example.jp`;
 

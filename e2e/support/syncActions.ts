@@ -1,32 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import type { Member } from '../../dev/client/accounts';
-import { getData } from '../../dev/client/apiClient';
-import { i18n } from '../../src/i18n';
-import { getButton } from './editorActions';
-
-const japanese = i18n.getFixedT('ja');
-
-/** Returns the app's storage as the stand-in holds it in IndexedDB. */
-export function readStorage(page: Page): Promise<Record<string, string>> {
-  return page.evaluate(async () => {
-    const getResult = <Result>(request: IDBRequest<Result>) =>
-      new Promise<Result>(resolve => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    const database = await getResult(indexedDB.open('storage'));
-    const store = database.transaction('values').objectStore('values');
-    const [keys, values] = await Promise.all([
-      getResult(store.getAllKeys()),
-      getResult(store.getAll()),
-    ]);
-    database.close();
-    return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
-  });
-}
-
-export async function listStorageKeys(page: Page, text: string) {
-  return Object.keys(await readStorage(page)).filter(key => key.includes(text));
-}
+import { listStorageKeys } from './deviceControls';
+import { getButton } from './locators';
+import { translateToJapanese } from './translation';
 
 /** Waits until each patient's details or visits, records and billing history are on the phone. */
 export async function waitUntilCached(
@@ -41,19 +16,18 @@ export async function waitUntilCached(
   }
 }
 
-export function getWaitingBadge(page: Page, value: number, t = japanese) {
+export function getWaitingBadge(
+  page: Page,
+  value: number,
+  t = translateToJapanese,
+) {
   return getButton(page, t('sync.badge.waiting', { value }));
 }
 
 export function getIdleBadge(
   page: Page,
   state: 'saved' | 'offline',
-  t = japanese,
+  t = translateToJapanese,
 ) {
   return page.getByRole('status').filter({ hasText: t(`sync.badge.${state}`) });
-}
-
-/** Ends the member's session on the server, as an expiry or a remote sign-out does. */
-export function revokeSession({ api }: Member) {
-  return getData(api.POST('/auth/sign-out'));
 }

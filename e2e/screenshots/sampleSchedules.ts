@@ -4,8 +4,8 @@ import {
   parseTime,
   SCHEDULE_DATE,
   scheduleVisit,
-  updateStoredVisit,
-} from '../support/schedule';
+} from '../support/scheduleData';
+import { updateVisit } from '../support/serverWrites';
 import type { Station } from '../support/station';
 
 export const LONG_NAME =
@@ -74,11 +74,9 @@ export async function createCrowdedDay(station: Station) {
   await addVisit(LONG_NAME, '9:00', 90);
   await addVisit('中島 栄', '10:00', 60);
   await addVisit('原 キヨ', '11:10', 20);
-  await updateStoredVisit(
-    station.admin,
-    await addVisit('前田 博', '12:00', 60),
-    { status: 'cancelled' },
-  );
+  await updateVisit(station.admin, await addVisit('前田 博', '12:00', 60), {
+    status: 'cancelled',
+  });
 }
 
 /** Brings the agency to 10 staff, and gives each but the nurse 33 visits in the week. */
