@@ -18,6 +18,7 @@ import {
   getTokyoDate,
   toEpochMs,
 } from '../../src/domain/calendar';
+import { getVisitEnd } from '../../src/domain/schedule/visit';
 import { STARTER_TEMPLATES } from '../../src/domain/starterTemplates';
 import type { Member } from '../client/accounts';
 import { getData } from '../client/apiClient';
@@ -30,6 +31,9 @@ import { seedVisits } from './visits';
 const MEMBER_INDEXES = [0, 1, 2, 3, 4, 2, 1, 1, 4, 1];
 const MAX_PATIENTS_PER_MEMBER = 12;
 const UNCONFIRMED_DAY_COUNT = 4;
+/** The last visits of these two patients give Billing review one flag and one missing record. */
+const UNDERBILLED_PATIENT_INDEX = 7;
+const UNRECORDED_PATIENT_INDEX = 2;
 
 interface Station {
   agency: Agency;
@@ -37,7 +41,7 @@ interface Station {
   templates: Template[];
 }
 
-/** Records the visits that have ended, each billed as the app would suggest. */
+/** Records `visits`, each billed as the app would suggest. */
 async function seedRecords(
   { agency, feeTable, templates }: Station,
   author: Member,
@@ -55,9 +59,6 @@ async function seedRecords(
       patientIndex,
       visitIndex,
     );
-    if (toEpochMs(content.endedAt) > Date.now()) {
-      break;
-    }
     const history = await getData(
       author.api.GET('/patients/{id}/billing-history', {
         params: {
@@ -66,7 +67,7 @@ async function seedRecords(
         },
       }),
     );
-    const billingEntries = suggestEntries({
+    const suggestedEntries = suggestEntries({
       feeTable,
       patient,
       history,
@@ -79,6 +80,8 @@ async function seedRecords(
         billingFacts,
       },
     });
+    const isUnderbilled =
+      patientIndex === UNDERBILLED_PATIENT_INDEX && visit === visits.at(-1);
     records.push(
       await getData(
         author.api.POST('/records', {
@@ -86,7 +89,9 @@ async function seedRecords(
             ...content,
             visitId: visit.id,
             status: 'submitted',
-            billingEntries,
+            billingEntries: isUnderbilled
+              ? suggestedEntries.slice(0, 1)
+              : suggestedEntries,
           },
         }),
       ),
@@ -140,8 +145,21 @@ export async function seedStation(
       }),
     );
     const visits = await seedVisits(member, patient.id, slotIndex, today);
+    const endedVisits = visits.filter(
+      visit => toEpochMs(getVisitEnd(visit)) < Date.now(),
+    );
+    const recordedVisits =
+      patientIndex === UNRECORDED_PATIENT_INDEX
+        ? endedVisits.slice(0, -1)
+        : endedVisits;
     records.push(
-      ...(await seedRecords(station, member, patient, patientIndex, visits)),
+      ...(await seedRecords(
+        station,
+        member,
+        patient,
+        patientIndex,
+        recordedVisits,
+      )),
     );
   }
 
