@@ -45,7 +45,7 @@ func TestCSVIsUTF8WithByteOrderMarkAndCRLF(t *testing.T) {
 	station := apitest.StartStation(t)
 	station.Nurse.SubmitRecord(t, station.Visit.ID, func(input *contract.RecordInput) { input.EndedAt = new(apitest.StartTime.Add(time.Hour)) })
 
-	expected := "\uFEFF訪問日,開始時刻,終了時刻,利用者番号,利用者氏名,フリガナ,訪問者,職種,訪問区分,訪問状況," +
+	expected := "\uFEFF訪問日,開始時刻,終了時刻,利用者番号,利用者氏名,ふりがな,訪問者,職種,訪問の種類,訪問状況," +
 		"保険,コード,項目名,単価,数量,金額（円）,単位数,確定状況\r\n" +
 		"2027/02/10,10:00,11:00,\"\t0001\",山田 太郎,やまだ たろう,鈴木 花子,看護師・保健師,定期訪問,実施,医療保険,\"\t510000110\"," +
 		"訪問看護基本療養費１（保健師、助産師又は看護師による場合（ハを除く。））（週３日目まで）,5550,1,5550,,未確定\r\n"

@@ -74,7 +74,7 @@ func (d recordDocument) addRecordSheet(output *form, record contract.VisitRecord
 	d.startSheet(output, formatDate(record.StartedAt))
 	output.addTextField("訪問者（職種）", d.staffNames[record.AuthorID]+"（"+professionLabels[record.BillingFacts.Profession]+"）")
 	output.addTextField("訪問日時", formatVisitTimes(record))
-	output.addTextField("訪問区分", visitType)
+	output.addTextField("訪問の種類", visitType)
 	output.addTextField("バイタルサイン", formatVitals(record.Vitals))
 	output.addTextField("利用者の状態\n実施した看護・\nリハビリテーション", record.Body)
 	output.addTextField("申し送り", record.HandoverNote)
