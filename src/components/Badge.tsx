@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, tones, typeScale, type Tone } from '../theme';
+import {
+  colors,
+  GRID_MAX_FONT_SCALE,
+  radii,
+  spacing,
+  tones,
+  typeScale,
+  type Tone,
+} from '../theme';
 import { Icon, type IconSource } from './Icon';
 import { Typography } from './Typography';
 
@@ -29,7 +37,12 @@ export function Badge({
           size={typeScale.label.fontSize}
         />
       )}
-      <Typography variant="badge" color={foreground} style={styles.label}>
+      <Typography
+        variant="badge"
+        color={foreground}
+        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

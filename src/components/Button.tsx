@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
+  BUTTON_MAX_FONT_SCALE,
   colors,
   opacities,
   radii,
@@ -76,6 +77,7 @@ export function Button({
         variant={compact ? 'label' : 'button'}
         color={text}
         centered
+        maxFontSizeMultiplier={BUTTON_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

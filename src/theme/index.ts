@@ -59,8 +59,11 @@ export const typeScale = {
 
 export type TypeVariant = keyof typeof typeScale;
 
-/** Largest system font scale for text in a fixed grid, such as the tab bar or a calendar. */
+/** Largest system font scale for text in a fixed grid, such as a header, a badge or a calendar. */
 export const GRID_MAX_FONT_SCALE = 1.3;
+
+/** Largest system font scale for a button's label, which often shares its row with another. */
+export const BUTTON_MAX_FONT_SCALE = 1.5;
 
 export const radii = {
   badge: 8,
