@@ -13,7 +13,7 @@ import {
   submitRecord,
   typeBody,
 } from './support/editorActions';
-import { expect, test } from './support/fixtures';
+import { expect, test, type Device } from './support/fixtures';
 import { getButton } from './support/locators';
 import { getVisitRecord, listVisitRecords } from './support/serverReads';
 import { setAgencyFlags } from './support/serverWrites';
@@ -30,14 +30,8 @@ async function createConsentingPatient(station: Station) {
   });
 }
 
-/** Waits until the phone has stored the patient's billing history, then cuts the network. */
-async function goOffline({
-  page,
-  setOnline,
-}: {
-  page: Page;
-  setOnline(isOnline: boolean): Promise<void>;
-}) {
+/** Waits until the phone has stored the patient's billing history, then switches to airplane mode. */
+async function disconnectAfterCaching({ page, setOnline }: Device) {
   await openVisit(page);
   await expect(page.getByText(/^算定の候補/)).toBeVisible();
   await getButton(page, '戻る').click();
@@ -179,7 +173,7 @@ test("offline, a day's second visit counts the record that is still unsent", asy
   await station.createVisit(patient, { start: getInstant(10, 0) });
   await station.createVisit(patient, { start: getInstant(15, 0) });
   const device = await openDevice(station.nurse);
-  await goOffline(device);
+  await disconnectAfterCaching(device);
   await recordVisit(device.page, '午前の訪問。');
 
   await device.page.getByRole('button', { name: /15:00.*山田 花子/ }).click();
@@ -205,7 +199,7 @@ test('two offline nurses bill the same monthly addition: both records arrive, an
     await openDevice(colleague),
   ];
   for (const device of devices) {
-    await goOffline(device);
+    await disconnectAfterCaching(device);
     await recordVisit(device.page, '状態に変化なし。');
   }
 

@@ -21,13 +21,13 @@ import {
 } from './support/serverWrites';
 import { createLastMonthInstant, getToday } from './support/time';
 
-async function askToConfirmAll(page: Page) {
+async function openBulkConfirmation(page: Page) {
   await getButton(page, 'すべて選択').click();
   await getButton(page, /件を確定する/).click();
 }
 
 async function confirmAll(page: Page) {
-  await askToConfirmAll(page);
+  await openBulkConfirmation(page);
   await getButton(page, '確定する').click();
 }
 
@@ -72,7 +72,7 @@ test('a record changed since it was shown is reported and not confirmed', async 
   const { later } = await billTwoVisits(station);
   const { page } = await openDevice(station.admin);
   await openReview(page);
-  await askToConfirmAll(page);
+  await openBulkConfirmation(page);
 
   await updateRecord(station.nurse, later, { body: '追記' });
   await getButton(page, '確定する').click();

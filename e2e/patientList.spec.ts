@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addDays } from '../src/domain/calendar';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/locators';
@@ -12,7 +13,7 @@ const SEARCH_CASES = [
   ['やまだたろう', '山田 太郎'],
 ];
 
-const getRows = page => page.getByRole('button', { name: /\d+歳/ });
+const getRows = (page: Page) => page.getByRole('button', { name: /\d+歳/ });
 
 for (const isOnline of [true, false]) {
   test(`search ignores width, script, spaces and variants ${isOnline ? 'online' : 'offline'}`, async ({

@@ -5,6 +5,7 @@ import { getVisibleText, pressButton } from './support/locators';
 import { openPatient } from './support/patientActions';
 import { submitPastRecord } from './support/recordData';
 import { voidRecord } from './support/serverWrites';
+import type { Station } from './support/station';
 
 const getChart = (page: Page) => page.getByRole('img', { name: 'のグラフ' });
 
@@ -31,7 +32,7 @@ async function expectLineToEndAtLastMarker(page: Page) {
 
 /** Submits one record for each `[daysAgo, tempC]`. */
 async function createPatientWithTemperatures(
-  station,
+  station: Station,
   readings: [number, number | null][],
 ) {
   const patient = await station.createPatient();

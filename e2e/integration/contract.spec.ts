@@ -63,6 +63,7 @@ for (const serverName of SERVER_NAMES) {
       admin,
     }) => {
       const { error } = await admin.api.POST('/patients', {
+        // @ts-expect-error The birth date is left out.
         body: { name: '山田', kana: 'やまだ', insuranceType: 'medical' },
       });
       expect(error?.fieldErrors).toEqual({ birthDate: 'required' });

@@ -100,7 +100,8 @@ for (const serverName of SERVER_NAMES) {
       const { blobUrl } = await getData(
         admin.api.POST('/records/{id}/photos', {
           params: { path: { id } },
-          body: form,
+          body: { image: '' },
+          bodySerializer: () => form,
         }),
       );
       const response = await fetch(admin.apiUrl + blobUrl, {

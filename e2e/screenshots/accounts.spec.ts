@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import {
   createAccount,
   readMailedCode,
@@ -6,7 +7,7 @@ import {
 import { causeRenderError } from '../support/accountActions';
 import { leaveApp, setUnlockResult } from '../support/deviceControls';
 import { expect } from '../support/fixtures';
-import { getButton, getField, getTab } from '../support/locators';
+import { getButton, pressButton, getField, getTab } from '../support/locators';
 import { setStaffActive } from '../support/serverWrites';
 import { createEmail } from '../support/station';
 import { defineScreenshots } from './capture';
@@ -15,30 +16,30 @@ defineScreenshots('sign-in', async ({ backend, openDevice, capture, t }) => {
   const email = `sato.${createEmail().slice(-15)}`;
   await createAccount(backend, { email, displayName: '佐藤 美咲' });
   const { page } = await openDevice();
-  const press = key => getButton(page, t(key)).click();
+  const pressLabel = (key: ParseKeys) => pressButton(page, t(key));
   await expect(getButton(page, t('auth.welcome.signIn'))).toBeVisible();
   await capture(page, 'welcome');
 
-  await press('auth.welcome.createAccount');
+  await pressLabel('auth.welcome.createAccount');
   await capture(page, 'sign-up');
-  await press('common.back');
-  await press('auth.welcome.registerAgency');
-  await press('auth.sendCode');
+  await pressLabel('common.back');
+  await pressLabel('auth.welcome.registerAgency');
+  await pressLabel('auth.sendCode');
   await capture(page, 'sign-up-agency-errors');
-  await press('common.back');
+  await pressLabel('common.back');
 
-  await press('auth.welcome.signIn');
+  await pressLabel('auth.welcome.signIn');
   await getField(page, t('auth.field.email')).fill(email);
   await getField(page, t('auth.field.password')).fill('wrong-password');
-  await press('auth.sendCode');
+  await pressLabel('auth.sendCode');
   await page.getByText(t('common.error.invalid_credentials')).waitFor();
   await capture(page, 'sign-in-wrong-password');
-  await press('auth.signIn.forgotPassword');
+  await pressLabel('auth.signIn.forgotPassword');
   await capture(page, 'password-reset');
-  await press('common.back');
+  await pressLabel('common.back');
 
   await getField(page, t('auth.field.password')).fill(TEST_PASSWORD);
-  await press('auth.sendCode');
+  await pressLabel('auth.sendCode');
   const code = await readMailedCode(backend, email);
   const codeField = getField(page, t('auth.verification.code'));
   await codeField.fill('482');

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import {
   CODES,
   FIRST_DAY_CODES,
@@ -17,7 +18,7 @@ import { getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
 /** Scrolls on the smallest phone, so that the section stays in view as the capture enlarges it. */
-async function showBillingSection(page: Page, t) {
+async function showBillingSection(page: Page, t: TFunction) {
   await page.setViewportSize({ width: 320, height: 568 });
   await getButton(page, t('billing.section.choose'))
     .or(getButton(page, t('billing.section.change')))

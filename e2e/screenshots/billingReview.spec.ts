@@ -4,6 +4,7 @@ import {
   LATER_DAY_CODES,
 } from '../../src/domain/billing/testSupport/codes';
 import { addDays } from '../../src/domain/calendar';
+import type { ja } from '../../src/i18n/ja';
 import { billVisit, createInstructedPatient } from '../support/billingData';
 import { expect } from '../support/fixtures';
 import { getTab } from '../support/locators';
@@ -61,9 +62,12 @@ defineScreenshots(
   async ({ station, openDevice, capture, t }) => {
     const cleanRecord = await billLastMonth(station);
     const { page, setOnline } = await openDevice(station.admin);
-    const press = (name: string | RegExp) =>
+    const pressLastButton = (name: string | RegExp) =>
       page.getByRole('button', { name }).last().click();
-    const openTab = (tab: string, recordCount: number) =>
+    const openTab = (
+      tab: keyof typeof ja.billing.review.tab,
+      recordCount: number,
+    ) =>
       page
         .getByRole('radio', {
           name: t(`billing.review.tab.${tab}`, { recordCount }),
@@ -77,30 +81,34 @@ defineScreenshots(
     await capture(page, 'billing-alerts');
     await expiringAlert.click();
     await capture(page, 'billing-alerts-instructions');
-    await press(t('common.close'));
+    await pressLastButton(t('common.close'));
 
-    await press(t('billing.alerts.unconfirmed', { month: '', recordCount: 5 }));
-    await press(t('billing.review.selectAll'));
+    await pressLastButton(
+      t('billing.alerts.unconfirmed', { month: '', recordCount: 5 }),
+    );
+    await pressLastButton(t('billing.review.selectAll'));
     await capture(page, 'billing-review');
 
-    await press(/渡辺 トミ.*12,990/);
+    await pressLastButton(/渡辺 トミ.*12,990/);
     await capture(page, 'billing-review-record');
-    await press(t('billing.facts.edit'));
+    await pressLastButton(t('billing.facts.edit'));
     await capture(page, 'billing-review-facts');
-    await press(t('common.close'));
-    await press(t('billing.section.change'));
+    await pressLastButton(t('common.close'));
+    await pressLastButton(t('billing.section.change'));
     await capture(page, 'billing-review-entry');
-    await press(t('common.back'));
-    await press(t('common.back'));
+    await pressLastButton(t('common.back'));
+    await pressLastButton(t('common.back'));
 
-    await press(t('billing.review.exportCsv'));
+    await pressLastButton(t('billing.review.exportCsv'));
     await capture(page, 'billing-review-csv');
-    await press(t('common.cancel'));
+    await pressLastButton(t('common.cancel'));
 
-    await press(t('billing.review.confirmSelected', { recordCount: 4 }));
+    await pressLastButton(
+      t('billing.review.confirmSelected', { recordCount: 4 }),
+    );
     await capture(page, 'billing-review-confirm');
     await updateRecord(station.nurse, cleanRecord, { body: '追記' });
-    await press(t('billing.review.confirm'));
+    await pressLastButton(t('billing.review.confirm'));
     const toast = page.getByText(
       t('billing.review.partlyConfirmed', { recordCount: 1 }),
     );
@@ -110,19 +118,19 @@ defineScreenshots(
 
     await openTab('locked', 5);
     await capture(page, 'billing-review-locked');
-    await press(/山田 花子.*\/11 /);
+    await pressLastButton(/山田 花子.*\/11 /);
     await capture(page, 'billing-review-locked-record');
-    await press(t('common.back'));
+    await pressLastButton(t('common.back'));
     await openTab('unrecorded', 1);
     await capture(page, 'billing-review-unrecorded');
 
-    await press(t('common.calendar.previousMonth'));
+    await pressLastButton(t('common.calendar.previousMonth'));
     await expect(
       page.getByText(t('billing.review.empty.submitted.title')),
     ).toBeVisible();
     await capture(page, 'billing-review-empty');
     await setOnline(false);
-    await press(t('common.calendar.previousMonth'));
+    await pressLastButton(t('common.calendar.previousMonth'));
     await expect(
       page.getByText(t('common.query.notDownloadedTitle')),
     ).toBeVisible();

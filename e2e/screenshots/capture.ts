@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type Fixtures } from '../support/fixtures';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -9,6 +10,12 @@ const VIEWPORTS = [
 ];
 const SETTLE_TIME_MS = 350;
 const LOCALES = { ja: 'ja-JP', en: 'en-US' };
+
+interface ScreenshotContext extends Fixtures {
+  capture(page: Page, name: string): Promise<void>;
+  /** Translates to the language of the devices that `openDevice` opens. */
+  t: TFunction;
+}
 
 /**
  * Scales all text as the phone's font setting does. react-native-web drops the props that cap the
@@ -23,7 +30,7 @@ function setFontScale(page: Page, scale: number) {
         key.startsWith('__reactFiber'),
       );
       let cappedScale = fontScale;
-      let fiber = element[fiberKey].return;
+      let fiber = Reflect.get(element, fiberKey!).return;
       while (fiber && typeof fiber.type !== 'string') {
         const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
           fiber.memoizedProps ?? {};
@@ -48,7 +55,10 @@ async function captureLargeText(page: Page, path: string) {
  * Declares one test per language. `capture` saves `screenshots/<language>-<width>/<name>.png` at
  * each size and checks the screen with axe.
  */
-export function defineScreenshots(title: string, run) {
+export function defineScreenshots(
+  title: string,
+  run: (context: ScreenshotContext) => Promise<void>,
+) {
   for (const [language, locale] of Object.entries(LOCALES)) {
     test(`${title} (${language})`, async ({ backend, station, openDevice }) => {
       async function capture(page: Page, name: string) {

@@ -1,5 +1,6 @@
 import { listSeedPatients } from '../../dev/seed/patients';
 import { addDays, createInstant } from '../../src/domain/calendar';
+import type { PatientFieldName } from '../../src/domain/patientEdit';
 import { getField, pressButton } from '../support/locators';
 import { openPatient, openPatientList } from '../support/patientActions';
 import { submitPastRecord } from '../support/recordData';
@@ -140,7 +141,7 @@ defineScreenshots(
     const patient = await createDetailedPatient(station);
     const { page, setOnline } = await openDevice(station.admin);
     const savePatient = () => pressButton(page, t('common.save'));
-    const fillField = (name, text: string) =>
+    const fillField = (name: PatientFieldName, text: string) =>
       getField(page, t(`patients.field.${name}`)).fill(text);
     await openPatientList(page, t);
     await pressButton(page, t('patients.list.add'));

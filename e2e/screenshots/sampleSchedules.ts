@@ -8,8 +8,7 @@ import {
 import { updateVisit } from '../support/serverWrites';
 import type { Station } from '../support/station';
 
-export const LONG_NAME =
-  'ラファエル・アレクサンドラ・デ・オリベイラ・サントス 真理子';
+const LONG_NAME = 'ラファエル・アレクサンドラ・デ・オリベイラ・サントス 真理子';
 
 const COLLEAGUE_NAMES = [
   '高木 遥',
@@ -36,7 +35,7 @@ const PATIENT_NAMES = [
 ];
 const VISIT_TIMES = ['9:00', '10:30', '11:30', '13:30', '15:00', '16:15'];
 
-/** Gives the nurse the day of the design picture, with a handover note for 山田 花子. */
+/** Gives the nurse a day of five visits, with a handover note for 山田 花子. */
 export async function createNurseDay(station: Station) {
   await station.submitRecord(await scheduleVisit(station, '鈴木 一郎', '9:00'));
   await station.submitRecord(

@@ -1,6 +1,7 @@
+import type { ParseKeys } from 'i18next';
 import { signIn } from '../../dev/client/accounts';
 import { openSetting } from '../support/accountActions';
-import { getButton, getTab } from '../support/locators';
+import { getButton, pressButton, getTab } from '../support/locators';
 import { setStaffActive } from '../support/serverWrites';
 import { createEmail } from '../support/station';
 import { defineScreenshots } from './capture';
@@ -15,40 +16,40 @@ defineScreenshots('settings', async context => {
   await station.submitRecord(await station.createVisit(patient));
   const { page, setOnline } = await openDevice(station.admin);
   const settingsTab = t('common.tabs.Settings');
-  const open = key => openSetting(page, t(key), settingsTab);
-  const press = key => getButton(page, t(key)).click();
+  const openRow = (key: ParseKeys) => openSetting(page, t(key), settingsTab);
+  const pressLabel = (key: ParseKeys) => pressButton(page, t(key));
 
   await getTab(page, settingsTab).click();
   await capture(page, 'settings-admin');
-  await open('settings.language.title');
+  await openRow('settings.language.title');
   await capture(page, 'settings-language');
-  await press('common.close');
+  await pressLabel('common.close');
 
-  await open('settings.agency.title');
+  await openRow('settings.agency.title');
   await capture(page, 'agency-form');
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await capture(page, 'agency-form-end');
-  await press('common.back');
+  await pressLabel('common.back');
 
-  await open('settings.devices.title');
+  await openRow('settings.devices.title');
   await capture(page, 'devices');
   await getButton(page, /^iPhone/)
     .last()
     .click();
   await capture(page, 'devices-confirmation');
-  await press('common.cancel');
-  await press('common.back');
+  await pressLabel('common.cancel');
+  await pressLabel('common.back');
 
-  await open('settings.audit.title');
+  await openRow('settings.audit.title');
   await capture(page, 'audit-log');
-  await press('settings.audit.staff');
+  await pressLabel('settings.audit.staff');
   await capture(page, 'audit-log-staff');
   await page.getByRole('radio', { name: LONG_NAME }).click();
-  await press('settings.audit.patient');
+  await pressLabel('settings.audit.patient');
   await getButton(page, /山田 花子/).click();
   await capture(page, 'audit-log-empty');
   await setOnline(false);
-  await press('settings.audit.clearFilters');
+  await pressLabel('settings.audit.clearFilters');
   await capture(page, 'audit-log-offline');
 
   const { page: nursePage } = await openDevice(station.nurse);
@@ -68,19 +69,19 @@ defineScreenshots('staff', async ({ station, openDevice, capture, t }) => {
   });
   await setStaffActive(station, station.nurse, false);
   const { page } = await openDevice(station.admin);
-  const press = key => getButton(page, t(key)).click();
+  const pressLabel = (key: ParseKeys) => pressButton(page, t(key));
   await openSetting(page, t('staff.title'), t('common.tabs.Settings'));
   await capture(page, 'staff-list');
 
-  await press('staff.invite');
+  await pressLabel('staff.invite');
   await capture(page, 'staff-invitation');
-  await press('common.back');
+  await pressLabel('common.back');
   await getButton(page, /木村 優/).click();
   await capture(page, 'staff-invited');
-  await press('staff.deactivate.action');
+  await pressLabel('staff.deactivate.action');
   await capture(page, 'staff-deactivation');
-  await press('common.cancel');
-  await press('common.back');
+  await pressLabel('common.cancel');
+  await pressLabel('common.back');
   await getButton(page, /佐藤 美咲/).click();
   await capture(page, 'staff-inactive');
 });

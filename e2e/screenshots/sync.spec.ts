@@ -1,3 +1,4 @@
+import type { Visit } from '../../src/api/schema.generated';
 import { openSetting } from '../support/accountActions';
 import { listStorageKeys } from '../support/deviceControls';
 import {
@@ -23,7 +24,7 @@ const LONG_NAME = '長曽我部 アレクサンドラ・エリザベス・マー
 
 defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
   const patients = [];
-  const visits = [];
+  const visits: Visit[] = [];
   for (const [index, name] of [
     '山田 花子',
     '伊藤 茂',

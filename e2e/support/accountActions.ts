@@ -43,7 +43,7 @@ export async function signInFromWelcome(
   await enterMailedCode(page, backend, email);
 }
 
-/** Opens the device list with an answer that the screen cannot render. */
+/** Opens the device list with a response that the screen cannot render. */
 export async function causeRenderError(
   page: Page,
   title = 'サインイン中の端末',

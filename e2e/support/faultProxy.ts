@@ -69,7 +69,7 @@ export async function startFaultProxy(
     if (fault === 'delayRequest') {
       await sleep(getRandom() * MAX_DELAY_MS);
     }
-    const answer = await forward(request, body);
+    const upstreamReply = await forward(request, body);
     if (fault === 'delayResponse') {
       await sleep(getRandom() * MAX_DELAY_MS);
     }
@@ -79,8 +79,8 @@ export async function startFaultProxy(
     if (fault === 'serverErrorAfterCommit') {
       return sendServerError(response);
     }
-    const { statusCode, headers } = answer.response;
-    return response.writeHead(statusCode!, headers).end(answer.content);
+    const { statusCode, headers } = upstreamReply.response;
+    return response.writeHead(statusCode!, headers).end(upstreamReply.content);
   }
 
   const server = createServer((request, response) => {

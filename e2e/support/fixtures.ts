@@ -19,7 +19,7 @@ interface DeviceOptions extends BrowserContextOptions {
   prepare?(page: Page): Promise<unknown>;
 }
 
-interface Fixtures {
+export interface Fixtures {
   backend: Backend;
   station: Station;
   /** Opens the app on a phone of its own, signed in when `session` is given. */
