@@ -42,7 +42,11 @@ module.exports = {
       },
     },
     ...Object.entries({
+      components: ['**/screens/**', '**/sync/**'],
       queries: UI_IMPORTS,
+      hooks: [...UI_IMPORTS, '**/queries/**', '**/sync/**'],
+      i18n: [...UI_IMPORTS, '**/queries/**', '**/sync/**'],
+      lock: [...UI_IMPORTS, ...REACT_IMPORTS, '**/queries/**'],
       sync: [...UI_IMPORTS, ...REACT_IMPORTS, '**/queries/**'],
       api: [...UI_IMPORTS, ...REACT_IMPORTS, '**/queries/**', '**/sync/**'],
       domain: [
