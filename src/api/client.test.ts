@@ -4,7 +4,8 @@ import { createApiClient } from './client';
 import { ApiError, UnreachableError } from './errors';
 import { listAllPages } from './responses';
 
-const answers: { status: number; contentType: string; body: string }[] = [];
+const queuedResponses: { status: number; contentType: string; body: string }[] =
+  [];
 const sentBodies: unknown[] = [];
 
 class FakeXmlHttpRequest {
@@ -17,11 +18,11 @@ class FakeXmlHttpRequest {
   getAllResponseHeaders = () => `Content-Type: ${this.contentType}`;
 
   send(body: unknown) {
-    const answer = answers.shift()!;
+    const response = queuedResponses.shift()!;
     sentBodies.push(body);
-    this.status = answer.status;
-    this.contentType = answer.contentType;
-    this.responseText = answer.body;
+    this.status = response.status;
+    this.contentType = response.contentType;
+    this.responseText = response.body;
     this.onload();
   }
 }
@@ -35,8 +36,8 @@ Object.assign(globalThis, {
 });
 const api = createApiClient({ baseUrl: 'https://api.test' });
 
-function answerWithJson(status: number, body: unknown) {
-  answers.push({
+function queueJsonResponse(status: number, body: unknown) {
+  queuedResponses.push({
     status,
     contentType: 'application/json; charset=utf-8',
     body: JSON.stringify(body),
@@ -45,7 +46,7 @@ function answerWithJson(status: number, body: unknown) {
 
 test('a FormData reaches the native layer as the same object, so a {uri} part stays intact', async () => {
   const form = new FormData();
-  answerWithJson(201, {});
+  queueJsonResponse(201, {});
 
   await api.POST('/records/{id}/photos', {
     params: { path: { id: '1' } },
@@ -57,7 +58,7 @@ test('a FormData reaches the native layer as the same object, so a {uri} part st
 });
 
 test('an error body rejects with an ApiError', async () => {
-  answerWithJson(404, { code: 'not_found', message: '' });
+  queueJsonResponse(404, { code: 'not_found', message: '' });
 
   await expect(api.GET('/me')).rejects.toBeInstanceOf(ApiError);
 });
@@ -65,21 +66,25 @@ test('an error body rejects with an ApiError', async () => {
 test.each([200, 401, 502])(
   'HTML with status %i counts as unreachable',
   async status => {
-    answers.push({ status, contentType: 'text/html', body: '<html></html>' });
+    queuedResponses.push({
+      status,
+      contentType: 'text/html',
+      body: '<html></html>',
+    });
 
     await expect(api.GET('/me')).rejects.toBeInstanceOf(UnreachableError);
   },
 );
 
 test("JSON that is not the API's error body counts as unreachable", async () => {
-  answerWithJson(401, { error: 'proxy authentication required' });
+  queueJsonResponse(401, { error: 'proxy authentication required' });
 
   await expect(api.GET('/me')).rejects.toBeInstanceOf(UnreachableError);
 });
 
 test('listAllPages follows nextCursor to the end', async () => {
-  answerWithJson(200, { items: [1], nextCursor: 'next' });
-  answerWithJson(200, { items: [2] });
+  queueJsonResponse(200, { items: [1], nextCursor: 'next' });
+  queueJsonResponse(200, { items: [2] });
 
   const actual = await listAllPages(query =>
     api.GET('/visits', { params: { query } }),

@@ -1,14 +1,11 @@
 import { ApiError, StorageError, UnreachableError } from '../api/errors';
-import type { FieldErrorCode } from '../api/schema.generated';
+import type { ErrorBody, FieldErrorCode } from '../api/schema.generated';
 import { i18n } from '.';
 
 /** Returns what to tell the user about any thrown value. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) {
-    const [fieldErrorCode] = Object.values(error.body.fieldErrors ?? {});
-    return fieldErrorCode
-      ? describeFieldError(fieldErrorCode)
-      : i18n.t(`common.error.${error.body.code}`);
+    return describeErrorBody(error.body);
   }
   if (error instanceof UnreachableError) {
     return i18n.t('common.error.unreachable');
@@ -17,6 +14,17 @@ export function describeError(error: unknown): string {
     return i18n.t('common.error.storage');
   }
   return i18n.t('common.error.unexpected');
+}
+
+/** Describes the first field error, or else the error's code. */
+export function describeErrorBody({
+  code,
+  fieldErrors = {},
+}: ErrorBody): string {
+  const [fieldErrorCode] = Object.values(fieldErrors);
+  return fieldErrorCode
+    ? describeFieldError(fieldErrorCode)
+    : i18n.t(`common.error.${code}`);
 }
 
 export function describeFieldError(code: FieldErrorCode): string {

@@ -121,7 +121,7 @@ function findKnownVisit(
       .findAll({ queryKey: ['visit', 'list'] })
       .flatMap(query => cache.readSnapshot<Visit[]>(query) ?? [])
       .concat(day ? { ...day, data: day.data.visits } : [])
-      .sort((a, b) => b.updatedAt - a.updatedAt)
+      .sort((first, second) => second.updatedAt - first.updatedAt)
       .find(hasVisit) ??
     [
       listCachedVisits(account) ?? { data: [], updatedAt: 0 },

@@ -192,8 +192,8 @@ export class Account {
       this.options.onRejected(error);
       return;
     }
-    const wasAnswered = !(error instanceof UnreachableError);
-    if (wasAnswered !== this.connectivity.isReachable.getValue()) {
+    const hasResponse = !(error instanceof UnreachableError);
+    if (hasResponse !== this.connectivity.isReachable.getValue()) {
       void this.connectivity.checkReachability();
     }
   }

@@ -132,7 +132,7 @@ export async function loadWorkStore(
 
   const items = await readAll<OutboxItem>(ITEM_PREFIX);
   return new WorkStore(journal, {
-    items: items.sort((a, b) => a.sequence - b.sequence),
+    items: items.sort((first, second) => first.sequence - second.sequence),
     drafts: await readAll<Draft>(DRAFT_PREFIX),
   });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailField, PasswordField } from '../../components/form/accountFields';
 import type { AuthScreenProps } from '../../navigation/routes';
-import { EmailField, PasswordField } from './accountFields';
 import { CredentialsForm } from './CredentialsForm';
 
 export function PasswordResetScreen({

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { EmailField, PasswordField } from '../../components/form/accountFields';
 import type { AuthScreenProps } from '../../navigation/routes';
-import { EmailField, PasswordField } from './accountFields';
 import { CredentialsForm } from './CredentialsForm';
 
 function ForgotPasswordLink({

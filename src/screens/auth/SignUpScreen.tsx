@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/constraints.generated';
+import {
+  DisplayNameField,
+  EmailField,
+  PasswordField,
+} from '../../components/form/accountFields';
 import { FormTextField } from '../../components/form/FormTextField';
 import type { AuthScreenProps } from '../../navigation/routes';
-import { DisplayNameField, EmailField, PasswordField } from './accountFields';
 import { CredentialsForm } from './CredentialsForm';
 
 export function SignUpScreen({

@@ -8,11 +8,11 @@ import {
   type EditRestriction,
 } from '../../domain/visitRecord';
 import { useToday } from '../../hooks/useNow';
+import { describeErrorBody } from '../../i18n/errorMessages';
 import { formatShortDate } from '../../i18n/formatters';
 import { useStaffName } from '../../queries/staff';
 import type { Draft } from '../../sync/drafts/draft';
 import { HandoverBanner } from '../patients/HandoverBanner';
-import { describeRefusal } from './describeContent';
 
 interface Props {
   draft: Draft;
@@ -45,7 +45,7 @@ export function EditorNotices({
         <Banner
           tone="danger"
           message={t('editor.notice.refused', {
-            reason: describeRefusal(refusal),
+            reason: describeErrorBody(refusal),
           })}
         />
       )}

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../api/constraints.generated';
-import type { ErrorBody, FieldErrorCode } from '../../api/schema.generated';
+import type { FieldErrorCode } from '../../api/schema.generated';
 import { getTokyoDate } from '../../domain/calendar';
 import { formatVitalValue, type VitalName } from '../../domain/vitals';
 import { i18n } from '../../i18n';
@@ -59,11 +59,4 @@ export function describeTextError(
     default:
       return describeFieldError(code);
   }
-}
-
-export function describeRefusal({ code, fieldErrors = {} }: ErrorBody): string {
-  const [fieldErrorCode] = Object.values(fieldErrors);
-  return fieldErrorCode
-    ? describeFieldError(fieldErrorCode)
-    : i18n.t(`common.error.${code}`);
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { DatePickerButton } from '../../components/DatePickerButton';
 import { HeaderBar } from '../../components/ScreenHeader';
 import { WeekStrip } from '../../components/WeekStrip';
 import { useProfile } from '../../queries/session';
 import { spacing } from '../../theme';
-import { DatePickerButton } from '../schedule/DatePickerButton';
 import { SyncBadge } from '../sync/SyncBadge';
 
 /** Below this width, in points at the normal font size, the date needs the avatar's room. */

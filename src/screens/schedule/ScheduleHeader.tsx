@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DatePickerButton } from '../../components/DatePickerButton';
 import { IconButton } from '../../components/IconButton';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { HeaderBar } from '../../components/ScreenHeader';
@@ -12,7 +13,6 @@ import { addDays, DAYS_PER_WEEK, getWeekStart } from '../../domain/calendar';
 import { useToday } from '../../hooks/useNow';
 import { formatMonthDay, formatRange } from '../../i18n/formatters';
 import { spacing } from '../../theme';
-import { DatePickerButton } from './DatePickerButton';
 import { useAddVisit } from './useAddVisit';
 
 const PERIODS = ['day', 'week'] as const;

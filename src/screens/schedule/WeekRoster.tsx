@@ -43,7 +43,7 @@ function StaffHeading({ week }: { week: StaffWeek }): ReactElement {
   );
 }
 
-function StaffRow({ week }: { week: StaffWeek }): ReactElement {
+function StaffWeekRow({ week }: { week: StaffWeek }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getStaffName = useStaffName();
@@ -114,7 +114,7 @@ export function WeekRoster({ date, staffIds, visits }: Props): ReactElement {
       renderSectionHeader={({ section }) => (
         <StaffHeading week={section.week} />
       )}
-      renderItem={({ item }) => <StaffRow week={item} />}
+      renderItem={({ item }) => <StaffWeekRow week={item} />}
       stickySectionHeadersEnabled
       initialNumToRender={INITIAL_CELL_COUNT}
       maxToRenderPerBatch={3}

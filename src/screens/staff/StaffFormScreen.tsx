@@ -8,6 +8,10 @@ import type {
   StaffUpdate,
 } from '../../api/schema.generated';
 import { Card } from '../../components/Card';
+import {
+  DisplayNameField,
+  EmailField,
+} from '../../components/form/accountFields';
 import { FormChipField } from '../../components/form/FormChipField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -17,7 +21,6 @@ import type { MainScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../queries/session';
 import { useStaffList } from '../../queries/staff';
 import { useInviteStaff, useUpdateStaff } from '../../queries/staffAdmin';
-import { DisplayNameField, EmailField } from '../auth/accountFields';
 import { ActivationButton } from './ActivationButton';
 import { StaffStatusNotice } from './StaffStatusNotice';
 

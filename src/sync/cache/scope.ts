@@ -113,7 +113,7 @@ export function listCachedVisits(
   const snapshots = listAssignedIds(context)
     .flatMap(id => cache.readSnapshot(queries.getPatientVisitsQuery(id)) ?? [])
     .concat(day ? { ...day, data: day.data.visits } : [])
-    .sort((a, b) => a.updatedAt - b.updatedAt);
+    .sort((first, second) => first.updatedAt - second.updatedAt);
   const visitsById = new Map(
     snapshots.flatMap(({ data }) => data).map(visit => [visit.id, visit]),
   );

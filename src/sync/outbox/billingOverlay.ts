@@ -36,7 +36,9 @@ export function addBilledRecord(
     billingFacts: record.billingFacts,
     billingEntries: record.billingEntries,
     version: record.version,
-  }).sort((a, b) => toEpochMs(a.startedAt) - toEpochMs(b.startedAt));
+  }).sort(
+    (first, second) => toEpochMs(first.startedAt) - toEpochMs(second.startedAt),
+  );
 }
 
 /** Adds the patient's queued submissions, so that a second offline visit does not bill a monthly item again. */

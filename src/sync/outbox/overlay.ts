@@ -26,19 +26,21 @@ export function upsertById<Element extends { id: string }>(
 }
 
 function sortVisits(visits: Visit[]): Visit[] {
-  return [...visits].sort((a, b) => toEpochMs(a.start) - toEpochMs(b.start));
+  return [...visits].sort(
+    (first, second) => toEpochMs(first.start) - toEpochMs(second.start),
+  );
 }
 
 function sortRecords(records: VisitRecord[]): VisitRecord[] {
   return [...records].sort(
-    (a, b) => toEpochMs(b.startedAt) - toEpochMs(a.startedAt),
+    (first, second) => toEpochMs(second.startedAt) - toEpochMs(first.startedAt),
   );
 }
 
 /** Orders photos as the server does, so that none moves while it uploads. */
 export function sortPhotos(photos: Photo[]): Photo[] {
   return [...photos].sort(
-    (a, b) => toEpochMs(a.takenAt) - toEpochMs(b.takenAt),
+    (first, second) => toEpochMs(first.takenAt) - toEpochMs(second.takenAt),
   );
 }
 

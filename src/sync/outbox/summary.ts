@@ -75,6 +75,7 @@ export function listOutboxEntries(
     };
   });
   return entries.sort(
-    (a, b) => Number(!a.attentionItem) - Number(!b.attentionItem),
+    (first, second) =>
+      Number(!first.attentionItem) - Number(!second.attentionItem),
   );
 }

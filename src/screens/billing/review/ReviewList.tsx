@@ -10,7 +10,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import type { ReviewedRecord } from '../../../domain/billing/review';
 import { spacing } from '../../../theme';
 import { SectionAction } from '../SectionAction';
-import { CardSegment, RecordRow, VisitRow } from './reviewRows';
+import { CardSegment, RecordRow, UnrecordedVisitRow } from './reviewRows';
 import type { Review } from './useMonthReview';
 import type { RecordSelection } from './useRecordSelection';
 
@@ -107,7 +107,7 @@ export function ReviewList({
               onOpen={() => onOpenRecord(row.record.id)}
             />
           ) : (
-            <VisitRow visit={row} />
+            <UnrecordedVisitRow visit={row} />
           )}
         </CardSegment>
       )}

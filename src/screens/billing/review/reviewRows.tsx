@@ -123,7 +123,7 @@ export function RecordRow({
 }
 
 /** Opens the visit's form, where a visit that did not take place is cancelled. */
-export function VisitRow({ visit }: { visit: Visit }): ReactElement {
+export function UnrecordedVisitRow({ visit }: { visit: Visit }): ReactElement {
   const navigation = useNavigation();
   const getStaffName = useStaffName();
   return (

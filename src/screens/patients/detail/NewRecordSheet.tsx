@@ -17,7 +17,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatMinutes } from '../../../i18n/formatters';
 import { useProfile } from '../../../queries/session';
 import { usePatientVisits, useVisitWriter } from '../../../queries/visits';
-import { VisitRow } from './VisitRow';
+import { PatientVisitRow } from './PatientVisitRow';
 
 /** The planned length decides the long-term care fee class. */
 const DURATION_CHOICES_MIN = [30, 40, 60, 90];
@@ -91,7 +91,7 @@ export function NewRecordSheet({
       {openVisits.length > 0 && (
         <RowsCard>
           {openVisits.map(visit => (
-            <VisitRow
+            <PatientVisitRow
               key={visit.id}
               visit={visit}
               onPress={() => onSelect(visit.id)}

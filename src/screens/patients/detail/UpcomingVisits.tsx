@@ -11,7 +11,7 @@ import { getTokyoDate } from '../../../domain/calendar';
 import { isVisitOpen } from '../../../domain/schedule/visit';
 import { useToday } from '../../../hooks/useNow';
 import { usePatientVisits } from '../../../queries/visits';
-import { VisitRow } from './VisitRow';
+import { PatientVisitRow } from './PatientVisitRow';
 
 const COLLAPSED_VISIT_COUNT = 3;
 
@@ -52,7 +52,7 @@ export function UpcomingVisits({
             />
           )}
           {visits.slice(0, shownCount).map(visit => (
-            <VisitRow
+            <PatientVisitRow
               key={visit.id}
               visit={visit}
               onPress={() =>

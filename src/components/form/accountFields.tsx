@@ -5,15 +5,15 @@ import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../api/constraints.generated';
-import { FormTextField } from '../../components/form/FormTextField';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
 import {
   isPasswordTooLong,
   isValidEmail,
   MAX_PASSWORD_BYTES,
 } from '../../domain/credentials';
 import { sizes, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { FormTextField } from './FormTextField';
 
 const FULL_WIDTH_CHARACTER_BYTES = 3;
 

@@ -2,14 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CalendarSheet } from '../../components/CalendarSheet';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { Typography } from '../../components/Typography';
-import { getHolidayName } from '../../domain/holidays';
-import { getLanguage } from '../../i18n';
-import { formatLongDate, joinParts } from '../../i18n/formatters';
-import { GRID_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+import { getHolidayName } from '../domain/holidays';
+import { getLanguage } from '../i18n';
+import { formatLongDate, joinParts } from '../i18n/formatters';
+import { GRID_MAX_FONT_SCALE, sizes, spacing } from '../theme';
+import { CalendarSheet } from './CalendarSheet';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 
 /** At the normal font size. With less room than this, a wrapping header moves the next control down. */
 const MIN_DATE_WIDTH = 140;

@@ -12,7 +12,7 @@ interface Props {
   onPress(): void;
 }
 
-export function VisitRow({ visit, onPress }: Props): ReactElement {
+export function PatientVisitRow({ visit, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useToday } from '../../hooks/useNow';
+import { useToday } from './useNow';
 
 interface SelectedDate {
   date: string;
