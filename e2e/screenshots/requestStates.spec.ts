@@ -2,8 +2,9 @@
 import type { Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { ErrorBody } from '../../src/api/schema.generated';
-import { getTab, openSetting } from '../support/accountActions';
-import { openPatientList, pressButton } from '../support/patientScreens';
+import { openSetting } from '../support/accountActions';
+import { getTab, pressButtonContaining } from '../support/locators';
+import { openPatientList } from '../support/patientActions';
 import { defineScreenshots } from './capture';
 
 interface ScreenCase {
@@ -47,7 +48,7 @@ const openSettingsRow =
 
 async function openPatientDetail(page: Page, t: TFunction) {
   await openPatientList(page, t);
-  await pressButton(page, '山田 花子');
+  await pressButtonContaining(page, '山田 花子');
 }
 
 const SCREENS: Record<string, ScreenCase> = {
@@ -61,7 +62,7 @@ const SCREENS: Record<string, ScreenCase> = {
     url: /\/api\/patients\/.+\/records/,
     async open(page, t) {
       await openPatientDetail(page, t);
-      await pressButton(page, t('records.list.title'));
+      await pressButtonContaining(page, t('records.list.title'));
     },
   },
   schedule: { url: /\/api\/visits/, open: openTab('Schedule') },

@@ -8,7 +8,7 @@ import { addMinutes } from '../../src/domain/calendar';
 import type { Station } from './station';
 import { getInstant } from './time';
 
-export const OBSERVATION_TEMPLATE: TemplateInput = {
+const OBSERVATION_TEMPLATE: TemplateInput = {
   name: '基本観察',
   items: [
     { label: '意識清明、会話良好', text: '意識清明、会話良好。' },

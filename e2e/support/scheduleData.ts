@@ -1,4 +1,4 @@
-import { createInstant } from '../../src/domain/calendar';
+import { parseTime as parseTimeOnDate } from '../../src/domain/schedule/testSupport/visits';
 import type { Station } from './station';
 
 /** A Wednesday, in the week of 成人の日. */
@@ -11,8 +11,7 @@ export const INSTRUCTION_PERIOD = {
 
 /** Returns the instant of `time` (H:MM) on `date` in Tokyo. */
 export function parseTime(time: string, date = SCHEDULE_DATE) {
-  const [hour, minute] = time.split(':').map(Number);
-  return createInstant(date, hour! * 60 + minute!);
+  return parseTimeOnDate(time, date);
 }
 
 /** Creates a patient called `name`, and a visit to them at `time` on `SCHEDULE_DATE`. */
