@@ -5,7 +5,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { colors, fontFamily, sizes, spacing, typeScale } from '../theme';
 import { fieldBoxStyles } from './FieldFrame';
 
@@ -31,13 +37,24 @@ export function TextBox({
   leading,
   trailing,
   defaultValue,
+  onChangeText,
   onFocus,
   onBlur,
   style,
   ...inputProps
 }: TextBoxProps): ReactElement {
-  const [initialText] = useState(defaultValue);
+  const [nativeText, setNativeText] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeText(text: string): void {
+    // iOS never grows an input whose `defaultValue` is empty, and restores `defaultValue` when the
+    // font scale changes. It ignores equal text during conversion and dictation; Android rewrites it.
+    if (Platform.OS === 'ios') {
+      setNativeText(text);
+    }
+    onChangeText?.(text);
+  }
+
   return (
     <View
       style={[
@@ -51,7 +68,8 @@ export function TextBox({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         {...inputProps}
-        defaultValue={initialText}
+        defaultValue={nativeText}
+        onChangeText={changeText}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
