@@ -17,7 +17,7 @@ export const CoverContext = createContext<ReactNode>(null);
 interface Props {
   /** The accessibility label. */
   label: string;
-  /** Called by Android's back button. */
+  /** Called by Android's back button, unless the overlay is covered. */
   onClose(): void;
   children: ReactNode;
 }
@@ -25,15 +25,25 @@ interface Props {
 /** A transparent modal over the whole window, shown while it is mounted. Holds a `Screen` or a `Sheet`'s panel. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
   const cover = useContext(CoverContext);
+  const isCovered = cover !== null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={() => {
+        if (!isCovered) {
+          onClose();
+        }
+      }}
     >
-      <GestureHandlerRootView aria-hidden={cover !== null} style={styles.root}>
+      {/* A change of `aria-hidden` reparents a collapsable view's children, which dismisses a nested modal on iOS. */}
+      <GestureHandlerRootView
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={styles.root}
+      >
         {children}
         <ToastHost />
       </GestureHandlerRootView>
