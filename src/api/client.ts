@@ -3,6 +3,10 @@ import { ApiError, UnreachableError } from './errors';
 import type { ErrorBody, paths } from './schema.generated';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** Matches the server's limit for files. A 600 kB photo takes 24 s on a plan throttled to 200 kbit/s. */
+const FILE_TIMEOUT_MS = 120_000;
+/** Photo uploads, full-size photos and exports. */
+const FILE_URL_PATTERN = /\/photos$|\?size=full$|\/exports\//;
 const BINARY_TYPE_PATTERN = /^(image\/jpeg|application\/pdf|text\/csv)/;
 
 /** Every method rejects with an `ApiError` or an `UnreachableError` unless the answer is 2xx. */
@@ -49,7 +53,10 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => controller.abort(),
+      FILE_URL_PATTERN.test(request.url) ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    );
     try {
       // The body is never read here: React Native hands a FormData's `{uri}` part to the native layer.
       const response = await bufferResponse(

@@ -124,6 +124,17 @@ test('a captive portal counts as unreachable and the item stays', async () => {
   );
 });
 
+test('a slow upload has 2 minutes before it counts as unreachable', async () => {
+  scenario.network.addFault('hang', UPLOAD_PHOTO);
+  await scenario.submitRecordWithPhoto();
+
+  await advanceTime(119_999);
+  expect(scenario.phone.work.items).toMatchObject([{ attempts: 0 }]);
+  await advanceTime(1);
+
+  expect(scenario.phone.work.items).toMatchObject([{ attempts: 1 }]);
+});
+
 test('a photo is still pending after 60 minutes offline', async () => {
   scenario.network.addFault('offline', /photos|health/);
   await scenario.submitRecordWithPhoto();
