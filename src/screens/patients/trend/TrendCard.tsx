@@ -108,6 +108,7 @@ export function TrendCard({ records, onOpenRecord }: Props): ReactElement {
         ))}
       </View>
       <View
+        testID="chart-area"
         onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
         style={styles.chartArea}
       >
