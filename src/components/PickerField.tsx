@@ -31,6 +31,7 @@ export function PickerField({
         onPress={() => onPress()}
         style={[
           fieldBoxStyles.box,
+          styles.box,
           Boolean(frame.error) && fieldBoxStyles.invalid,
         ]}
       >
@@ -48,5 +49,7 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.sm },
+  box: { justifyContent: 'space-between' },
+  // With `flex: 1`, Yoga would leave the text out of the width at which a row of fields wraps.
+  value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -12,36 +12,39 @@ export function VitalTiles({ vitals }: { vitals: Vitals }): ReactElement {
   const { t } = useTranslation();
   const values = listMeasureValues(vitals);
   return (
-    <Card style={styles.card}>
-      {values.length === 0 && (
-        <Typography color="textMuted">
-          {t('records.detail.noVitals')}
-        </Typography>
-      )}
-      {values.map(({ measure, text, unit, isUnusual }) => (
-        <View key={measure} accessible style={styles.tile}>
-          <Typography
-            variant="caption"
-            color={isUnusual ? 'danger' : 'textMuted'}
-          >
-            {joinParts(
-              t(`patients.trend.measure.${measure}`),
-              isUnusual && t('patients.trend.unusual'),
-            )}
+    <Card>
+      <View style={styles.grid}>
+        {values.length === 0 && (
+          <Typography color="textMuted">
+            {t('records.detail.noVitals')}
           </Typography>
-          <Typography variant="title" color={isUnusual ? 'danger' : 'text'}>
-            {text}
-            <Typography variant="caption" color="textMuted">
-              {` ${unit}`}
+        )}
+        {values.map(({ measure, text, unit, isUnusual }) => (
+          <View key={measure} accessible style={styles.tile}>
+            <Typography
+              variant="caption"
+              color={isUnusual ? 'danger' : 'textMuted'}
+            >
+              {joinParts(
+                t(`patients.trend.measure.${measure}`),
+                isUnusual && t('patients.trend.unusual'),
+              )}
             </Typography>
-          </Typography>
-        </View>
-      ))}
+            <Typography variant="title" color={isUnusual ? 'danger' : 'text'}>
+              {text}
+              <Typography variant="caption" color="textMuted">
+                {` ${unit}`}
+              </Typography>
+            </Typography>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
+  // Not the card itself: Yoga would resolve the tiles' `minWidth` against the width with its padding.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   tile: { minWidth: '50%', paddingRight: spacing.sm },
 });

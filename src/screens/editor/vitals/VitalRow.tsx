@@ -93,9 +93,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   labels: { flexGrow: 1 },
-  stepper: { minWidth: '62%', flexDirection: 'row' },
+  // A child with `flexGrow` would make Yoga stretch the stepper over a whole line on a narrow phone.
+  stepper: {
+    minWidth: '62%',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   value: {
-    flexGrow: 1,
     minWidth: VALUE_MIN_WIDTH,
     minHeight: sizes.control,
     alignItems: 'center',
