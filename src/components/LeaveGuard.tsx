@@ -4,8 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 /** Asks before the header's back button, Android's back button or a swipe discards unsaved input. */
 export function LeaveGuard({
@@ -13,7 +12,6 @@ export function LeaveGuard({
 }: {
   enabled: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(enabled, ({ data }) => setBlockedAction(data.action));
@@ -22,12 +20,7 @@ export function LeaveGuard({
     return null;
   }
   return (
-    <ConfirmSheet
-      destructive
-      title={t('common.leave.title')}
-      message={t('common.leave.message')}
-      confirmLabel={t('common.leave.confirm')}
-      cancelLabel={t('common.leave.cancel')}
+    <DiscardChangesSheet
       onConfirm={() => {
         setBlockedAction(undefined);
         navigation.dispatch(blockedAction);

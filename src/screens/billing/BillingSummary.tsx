@@ -4,8 +4,8 @@ import { RowsCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import type { PricedEntry } from '../../domain/billing/totals';
-import { formatQuantity, formatTotal, getItemName } from './billingText';
-import { useFeeTable } from './useFeeTable';
+import { formatTotal } from './billingText';
+import { useEntryFormatter } from './useEntryFormatter';
 
 /** A record's entries and their total, read-only. */
 export function BillingSummary({
@@ -14,24 +14,18 @@ export function BillingSummary({
   entries: readonly PricedEntry[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { feeTable } = useFeeTable();
+  const formatEntry = useEntryFormatter();
   return (
     <RowsCard>
-      {entries.map(entry => {
-        const code = feeTable?.codes.get(entry.code);
-        return (
-          <ListRow
-            key={entry.code}
-            title={formatQuantity(
-              code ? getItemName(code) : entry.code,
-              entry.quantity,
-            )}
-            trailing={
-              <Typography variant="label">{formatTotal([entry])}</Typography>
-            }
-          />
-        );
-      })}
+      {entries.map(entry => (
+        <ListRow
+          key={entry.code}
+          title={formatEntry(entry)}
+          trailing={
+            <Typography variant="label">{formatTotal([entry])}</Typography>
+          }
+        />
+      ))}
       {entries.length === 0 && (
         <ListRow title={t('billing.noItems')} titleColor="textMuted" />
       )}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ConflictField } from '../../domain/recordConflict';
 import type { RecordContent } from '../../domain/recordContent';
-import { getLanguage } from '../../i18n';
 import { formatRange, formatTime, joinParts } from '../../i18n/formatters';
-import { useBillingCodes } from '../../queries/billing';
+import { useEntryFormatter } from '../billing/useEntryFormatter';
 import { formatEnd, formatReading, formatVitalLabel } from './describeContent';
 
 interface FieldDescription {
@@ -17,16 +16,7 @@ export function useFieldDescriber(): (
   field: ConflictField,
 ) => FieldDescription {
   const { t } = useTranslation();
-  const { data: billingCodes } = useBillingCodes();
-
-  function formatEntries({ billingEntries }: RecordContent): string {
-    const names = billingEntries.map(({ code, quantity }) => {
-      const billingCode = billingCodes?.find(item => item.code === code);
-      const name = billingCode?.shortName[getLanguage()] ?? code;
-      return quantity > 1 ? `${name} ×${quantity}` : name;
-    });
-    return joinParts(...names) || t('editor.conflict.none');
-  }
+  const formatEntry = useEntryFormatter();
 
   return (content, field) => {
     switch (field) {
@@ -48,7 +38,9 @@ export function useFieldDescriber(): (
       case 'billingEntries':
         return {
           label: t('editor.sections.billing'),
-          text: formatEntries(content),
+          text:
+            joinParts(...content.billingEntries.map(formatEntry)) ||
+            t('editor.conflict.none'),
         };
       default:
         return {

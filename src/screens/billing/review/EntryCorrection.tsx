@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { toEntries } from '../../../domain/billing/feeTable';
 import type { ReviewedRecord } from '../../../domain/billing/review';
 import { subtractItems } from '../../../domain/billing/suggestion';
@@ -48,12 +48,7 @@ export function EntryCorrection({ reviewed, onClose }: Props): ReactElement {
       }
     >
       {isAskingToLeave && (
-        <ConfirmSheet
-          destructive
-          title={t('common.leave.title')}
-          message={t('common.leave.message')}
-          confirmLabel={t('common.leave.confirm')}
-          cancelLabel={t('common.leave.cancel')}
+        <DiscardChangesSheet
           onConfirm={onClose}
           onCancel={() => setIsAskingToLeave(false)}
         />
