@@ -109,6 +109,23 @@ test("Home lists and counts another date's local draft", async ({
   await expect(page.getByTestId('home')).toContainText('下書き1');
 });
 
+test('Home leads to an earlier visit that has no record', async ({
+  station,
+  openDevice,
+}) => {
+  await scheduleVisit(station, '山田 花子', '13:00', {
+    start: parseTime('13:00', '2026-01-13'),
+  });
+  const { page } = await openDevice(
+    station.nurse,
+    startClockAt(parseTime('12:00')),
+  );
+
+  await pressButton(page, '1/13（火）に未記録の訪問が1件あります');
+
+  await expect(getVisitRow(page, '山田 花子')).toContainText('13:00');
+});
+
 test('a visit at 8:30 in Tokyo is listed on its Tokyo date on a phone in Los Angeles', async ({
   station,
   openDevice,

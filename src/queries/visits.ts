@@ -2,10 +2,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { getData } from '../api/responses';
 import type { Visit, VisitBatchItem } from '../api/schema.generated';
-import { addDays, getTokyoDate } from '../domain/calendar';
+import { addDays, DAYS_PER_WEEK, getTokyoDate } from '../domain/calendar';
+import { isVisitOpen } from '../domain/schedule/visit';
 import { useToday } from '../hooks/useNow';
 import type { Account } from '../sync/account';
 import type { Snapshot } from '../sync/cache/cache';
+import type { CachedQueries, QueryDefinition } from '../sync/cache/queries';
 import { listCachedVisits } from '../sync/cache/scope';
 import { overlayVisits } from '../sync/outbox/overlay';
 import {
@@ -27,6 +29,24 @@ interface VisitFilter {
   from: string;
   to: string;
   staffId?: string;
+}
+
+function getRangeQuery(
+  queries: CachedQueries,
+  { from, to, staffId }: VisitFilter,
+): QueryDefinition<Visit[]> {
+  return {
+    queryKey: ['visit', 'list', { from, to, staffId }],
+    queryFn: () => queries.listVisits({ from, to, staff: staffId }),
+  };
+}
+
+function matchesFilter(
+  visit: Visit,
+  { from, to, staffId }: VisitFilter,
+): boolean {
+  const date = getTokyoDate(visit.start);
+  return date >= from && date <= to && (!staffId || visit.staffId === staffId);
 }
 
 /** Lays pending writes over `resource` and keeps the matches. An empty partial result says nothing, so it is no data. */
@@ -61,10 +81,7 @@ export function useVisits({
   const hasOwnDay = isOwnDay && ownDay.data?.date === today;
   const isOwnDayOutdated = isOwnDay && ownDay.data !== undefined && !hasOwnDay;
   const range = useCachedQuery(
-    {
-      queryKey: ['visit', 'list', { from, to, staffId }],
-      queryFn: () => queries.listVisits({ from, to, staff: staffId }),
-    },
+    getRangeQuery(queries, { from, to, staffId }),
     !isOwnDay || isOwnDayOutdated,
   );
   const resource =
@@ -77,12 +94,24 @@ export function useVisits({
       useCallback(() => listCachedVisits(account), [account]),
     ),
     useCallback(
-      visit => {
-        const date = getTokyoDate(visit.start);
-        return (
-          date >= from && date <= to && (!staffId || visit.staffId === staffId)
-        );
-      },
+      visit => matchesFilter(visit, { from, to, staffId }),
+      [from, to, staffId],
+    ),
+  );
+}
+
+/** Returns one's own open visits of the 7 days before today, oldest first. They are not stored on the phone. */
+export function useOverdueVisits(): Resource<Visit[]> {
+  const { queries } = useAccount();
+  const { staffId } = queries;
+  const today = useToday();
+  const from = addDays(today, -DAYS_PER_WEEK);
+  const to = addDays(today, -1);
+  return useMatchingVisits(
+    useCachedQuery(getRangeQuery(queries, { from, to, staffId })),
+    useCallback(
+      visit =>
+        isVisitOpen(visit) && matchesFilter(visit, { from, to, staffId }),
       [from, to, staffId],
     ),
   );

@@ -16,6 +16,7 @@ export const home = {
   startRecord: '記録をはじめる',
   continueRecord: '記録をつづける',
   backToToday: '今日に戻る',
+  overdue: '{{date}}に未記録の訪問が{{visitCount}}件あります',
   otherDrafts: 'ほかの下書き',
   state: { needsAttention: '要確認', waiting: '送信待ち', draft: '下書き' },
   setup: {

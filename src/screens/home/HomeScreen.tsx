@@ -16,6 +16,7 @@ import { useAddVisit } from '../schedule/useAddVisit';
 import { VisitNotices } from '../schedule/VisitNotices';
 import { DraftList } from './DraftList';
 import { HomeHeader } from './HomeHeader';
+import { OverdueVisitsAlert } from './OverdueVisitsAlert';
 import { SetupChecklist } from './SetupChecklist';
 import { useAgenda } from './useAgenda';
 import { SummaryTiles, VisitList } from './VisitList';
@@ -80,6 +81,7 @@ export function HomeScreen(): ReactElement {
             otherDraftCount={otherDraftEntries.length}
           />
         )}
+        {isToday && <OverdueVisitsAlert onSelectDate={selectDate} />}
         {isAdmin && <AdminAlerts />}
         {!visits && <QueryPlaceholder query={visitsQuery} />}
         <VisitList entries={entries} isToday={isToday} onOpen={openEntry} />
