@@ -32,3 +32,16 @@ test('the editor names the colleague whom the visit is assigned to', async ({
 
   await expect(page.getByText('中村 恵さんが担当する訪問です')).toBeVisible();
 });
+
+test("the editor says that the visit's draft is a colleague's", async ({
+  station,
+  visit,
+  openDevice,
+}) => {
+  await station.submitRecord(visit, { status: 'draft' }, station.admin);
+  const { page } = await openDevice(station.nurse);
+
+  await openVisit(page);
+
+  await expect(page.getByText('ほかの職員が、この訪問の下書き')).toBeVisible();
+});

@@ -83,6 +83,7 @@ export const editor: typeof source = {
     cancelledVisit: 'This visit was cancelled, so it needs no billing.',
     futureVisit: 'This visit is not until {{date}}',
     assignedToOther: 'This visit is assigned to {{name}}',
+    draftedByOther: 'A colleague has saved a draft of this visit',
     recordedByOther: '{{name}} has already submitted a record of this visit',
     locked:
       'This record is locked. Changing its billing or times needs a new confirmation.',

@@ -83,6 +83,7 @@ export const editor = {
     cancelledVisit: 'キャンセルされた訪問です。算定なしで提出できます。',
     futureVisit: '{{date}}の訪問です。まだ訪問日になっていません',
     assignedToOther: '{{name}}さんが担当する訪問です',
+    draftedByOther: 'ほかの職員が、この訪問の下書きを保存しています',
     recordedByOther: '{{name}}さんがこの訪問の記録を提出済みです',
     locked: '確定済みの記録です。算定や時間を変えると再確定が必要です。',
     autosaveFailed:

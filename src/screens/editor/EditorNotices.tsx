@@ -12,6 +12,7 @@ import { describeErrorBody } from '../../i18n/errorMessages';
 import { formatShortDate } from '../../i18n/formatters';
 import { useStaffName } from '../../queries/staff';
 import type { Draft } from '../../sync/drafts/draft';
+import { UNSAVED_VERSION } from '../../sync/outbox/item';
 import { HandoverBanner } from '../patients/HandoverBanner';
 
 interface Props {
@@ -23,7 +24,7 @@ interface Props {
 
 /** What the user should know before writing. */
 export function EditorNotices({
-  draft: { recordId, authorId, visit, refusal, submittedAt },
+  draft: { recordId, authorId, visit, refusal, submittedAt, baseVersion },
   isRestored,
   restriction,
   visitRecords,
@@ -39,6 +40,11 @@ export function EditorNotices({
     record => record.authorId !== authorId && isEffectiveRecord(record),
   );
   const isFirstRecord = submittedAt === null && !otherRecord;
+  // A nurse cannot read a colleague's draft, so only the visit's status reveals it.
+  const isDraftedByOther =
+    visit.status === 'inProgress' &&
+    baseVersion === UNSAVED_VERSION &&
+    !visitRecords.some(record => record.authorId === authorId);
   return (
     <>
       {refusal && (
@@ -88,6 +94,9 @@ export function EditorNotices({
             name: getStaffName(visit.staffId),
           })}
         />
+      )}
+      {isDraftedByOther && (
+        <Banner tone="info" message={t('editor.notice.draftedByOther')} />
       )}
       <HandoverBanner patientId={visit.patientId} excludedVisitId={visit.id} />
     </>
