@@ -18,7 +18,7 @@ export const home: typeof source = {
   startRecord: 'Start record',
   continueRecord: 'Continue record',
   backToToday: 'Back to today',
-  overdue: 'Unrecorded visits on {{date}}: {{visitCount}}',
+  overdue: '{{visitCount}} unrecorded on {{date}}',
   otherDrafts: 'Other drafts',
   state: {
     needsAttention: 'Needs attention',
