@@ -75,12 +75,10 @@ export function createBillingRoutes(store: Store): Hono {
       const months = listRecords(store, {})
         .filter(record => record.status === 'submitted')
         .map(record => getMonth(getTokyoDate(record.startedAt)));
-      const items = [...new Set(months)]
-        .sort()
-        .map(month => ({
-          month,
-          recordCount: months.filter(other => other === month).length,
-        }));
+      const items = [...new Set(months)].sort().map(month => ({
+        month,
+        recordCount: months.filter(other => other === month).length,
+      }));
       return context.json({ items });
     })
     .post('/billing/confirmations', async context => {
