@@ -1706,7 +1706,7 @@ components:
           {
             type: string,
             format: date-time,
-            description: 'Defaults to the start of the visit.',
+            description: 'If omitted, POST uses the start of the visit and PUT keeps the stored time.',
           }
         endedAt: { type: string, format: date-time, nullable: true }
         vitals: { $ref: '#/components/schemas/Vitals' }
