@@ -102,13 +102,17 @@ CREATE TABLE audit_events (
     resource_type text NOT NULL,
     resource_id uuid,
     patient_ids uuid[] NOT NULL,
+    patient_id uuid GENERATED ALWAYS AS (CASE WHEN cardinality(patient_ids) = 1 THEN patient_ids[1] END) STORED,
     PRIMARY KEY (agency_id, occurred_at, id)
 );
 CREATE INDEX audit_events_staff_idx ON audit_events (agency_id, staff_id, occurred_at, id);
 CREATE INDEX audit_events_changes_idx ON audit_events (agency_id, occurred_at, id)
     WHERE action NOT IN ('list', 'read', 'signIn', 'signOut');
+-- GIN has no order, so an event about one patient goes in a B-tree, where a page ends the scan.
+CREATE INDEX audit_events_patient_idx ON audit_events (agency_id, patient_id, occurred_at, id)
+    WHERE patient_id IS NOT NULL;
 -- A short pending list bounds the pause of the insert that merges it into the index.
 CREATE INDEX audit_events_patients_idx ON audit_events USING gin (patient_ids)
-    WITH (gin_pending_list_limit = 512);
+    WITH (gin_pending_list_limit = 512) WHERE patient_id IS NULL;
 CREATE TRIGGER audit_events_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events
     FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();

@@ -143,3 +143,19 @@ func TestDatabaseRefusesToAlterEvents(t *testing.T) {
 		require.ErrorContains(t, server.DB.Exec(statement).Error, "append-only")
 	}
 }
+
+func TestPatientPagesInterleaveReadsAndLists(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	admin.CreatePatient(t)
+	patientID := admin.CreatePatient(t).ID.String()
+	admin.Get(t, "/patients")
+	admin.Get(t, "/patients/"+patientID)
+	admin.Get(t, "/patients")
+	query := "limit=2&patient=" + patientID
+
+	cursor := *listEvents(t, admin, query).NextCursor
+
+	require.Equal(t, []string{"list patient", "read patient"}, listActions(t, admin, query))
+	require.Equal(t, []string{"list patient", "create patient"}, listActions(t, admin, query+"&cursor="+cursor))
+}

@@ -16,6 +16,8 @@ import (
 	"yubisaki/server/internal/paging"
 )
 
+const newestFirst = "occurred_at DESC, id DESC"
+
 type sortKey struct {
 	OccurredAt time.Time
 	ID         int64
@@ -64,16 +66,15 @@ func List(db *gorm.DB, caller identity.Caller, params contract.ListAuditEventsPa
 	if page.After != nil {
 		query = query.Where("(occurred_at, id) < (?, ?)", page.After.OccurredAt, page.After.ID)
 	}
+	query = query.Order(newestFirst).Limit(page.QueryLimit())
+	if params.Patient != nil {
+		query = filterByPatient(db, query, *params.Patient).Order(newestFirst).Limit(page.QueryLimit())
+	}
 
-	var rows []listedEvent
-	err = db.Raw(`
-		SELECT events.id, occurred_at, staff_id, action, resource_type, resource_id,
-			patients.id AS patient_id, patients.name AS patient_name, cardinality(patient_ids) AS patient_count
-		FROM (?) AS events
-		LEFT JOIN patients
-			ON patients.agency_id = events.agency_id AND patients.id = patient_ids[1] AND cardinality(patient_ids) = 1
-		ORDER BY occurred_at DESC, events.id DESC`,
-		query.Order("occurred_at DESC, id DESC").Limit(page.QueryLimit())).Scan(&rows).Error
+	rows, err := database.FindAll[listedEvent](db.Table("(?) AS events", query).Order(newestFirst).Select(`
+		id, occurred_at, staff_id, action, resource_type, resource_id, patient_id, cardinality(patient_ids) AS patient_count,
+		(SELECT name FROM patients WHERE patients.agency_id = events.agency_id AND patients.id = patient_id) AS patient_name`),
+		page.QueryLimit())
 	if err != nil {
 		return contract.AuditEventList{}, fmt.Errorf("list audit events agency_id=%s: %w", caller.AgencyID, err)
 	}
@@ -81,13 +82,18 @@ func List(db *gorm.DB, caller identity.Caller, params contract.ListAuditEventsPa
 	return contract.AuditEventList{Items: collection.Map(rows, listedEvent.toContract), NextCursor: nextCursor}, err
 }
 
+// filterByPatient runs pageQuery once for each of the two indexes on patients, and concatenates the pages.
+func filterByPatient(db, pageQuery *gorm.DB, patientID uuid.UUID) *gorm.DB {
+	reusableQuery := pageQuery.Session(&gorm.Session{})
+	return db.Table("((?) UNION ALL (?)) AS matches",
+		reusableQuery.Where("patient_id = ?", patientID),
+		reusableQuery.Where("patient_id IS NULL AND patient_ids @> ?", database.UUIDArray{patientID}))
+}
+
 func filterEvents(query *gorm.DB, params contract.ListAuditEventsParams) *gorm.DB {
 	if params.ChangesOnly != nil && *params.ChangesOnly {
 		// The literal matches the predicate of audit_events_changes_idx, so a cached plan can use it.
 		query = query.Where("action NOT IN ('list', 'read', 'signIn', 'signOut')")
-	}
-	if params.Patient != nil {
-		query = query.Where("patient_ids @> ?", database.UUIDArray{*params.Patient})
 	}
 	if params.Staff != nil {
 		query = query.Where("staff_id = ?", *params.Staff)
