@@ -9,6 +9,7 @@ require (
 	github.com/emersion/go-smtp v0.26.1
 	github.com/fasthttp/websocket v1.5.12
 	github.com/getkin/kin-openapi v0.154.0
+	github.com/goccy/go-json v0.12.0
 	github.com/gofiber/contrib/v3/websocket v1.2.16
 	github.com/gofiber/fiber/v3 v3.7.0
 	github.com/golang-jwt/jwt/v5 v5.5.0

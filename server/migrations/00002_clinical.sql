@@ -51,7 +51,7 @@ CREATE TABLE visits (
     FOREIGN KEY (agency_id, staff_id) REFERENCES staff
 );
 CREATE INDEX visits_start_idx ON visits (agency_id, start, id);
-CREATE INDEX visits_patient_idx ON visits (agency_id, patient_id, start, id);
+CREATE INDEX visits_patient_idx ON visits (agency_id, patient_id, start, id) INCLUDE (cancelled);
 CREATE INDEX visits_staff_idx ON visits (agency_id, staff_id, start, id);
 CREATE INDEX visits_series_idx ON visits (agency_id, series_id) WHERE series_id IS NOT NULL;
 
@@ -107,7 +107,8 @@ SELECT visits.*,
        ) END AS status
 FROM visits;
 
--- The records that count toward billing, without their clinical content.
+-- The records that count toward billing, without their clinical content. OFFSET 0 keeps the join
+-- a lookup by key: for a month of records, PostgreSQL would otherwise hash every visit.
 CREATE VIEW billed_records AS
 SELECT records.agency_id, records.id, records.visit_id, records.patient_id, records.author_id,
        records.status, records.started_at, records.ended_at, records.billing_facts,
@@ -115,7 +116,10 @@ SELECT records.agency_id, records.id, records.visit_id, records.patient_id, reco
        visits.duration_min AS planned_minutes,
        CASE WHEN visits.cancelled THEN 'cancelled' ELSE 'recorded' END AS visit_status
 FROM records
-JOIN visits ON visits.agency_id = records.agency_id AND visits.id = records.visit_id
+CROSS JOIN LATERAL (
+    SELECT visit_type, duration_min, cancelled FROM visits
+    WHERE visits.agency_id = records.agency_id AND visits.id = records.visit_id OFFSET 0
+) AS visits
 WHERE records.status <> 'draft' AND records.voided_at IS NULL;
 
 CREATE TABLE record_revisions (

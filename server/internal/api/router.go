@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/goccy/go-json"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/redis/go-redis/v9"
@@ -63,6 +64,7 @@ func NewRouter(document *openapi3.T, dependencies Dependencies) *fiber.App {
 		ReadTimeout:             transferTimeout,
 		WriteTimeout:            transferTimeout,
 		IdleTimeout:             idleTimeout,
+		JSONEncoder:             json.Marshal,
 		ErrorHandler:            h.respondWithError,
 	})
 	router.Server().HeaderReceived = getRequestLimits

@@ -142,8 +142,8 @@ func queryPeriod(scope *operation.Scope, period calendar.Range) *gorm.DB {
 }
 
 func findRecords(query *gorm.DB) ([]contract.BilledRecord, error) {
-	var rows []billedRow
-	if err := query.Order("started_at, id").Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[billedRow](query.Order("started_at, id"), 0)
+	if err != nil {
 		return nil, fmt.Errorf("list billed records: %w", err)
 	}
 	return collection.Map(rows, billedRow.toContract), nil

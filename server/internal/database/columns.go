@@ -2,10 +2,10 @@ package database
 
 import (
 	"database/sql/driver"
-	"encoding/json"
 	"fmt"
 	"strings"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 )
 

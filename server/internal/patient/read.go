@@ -36,8 +36,8 @@ func Get(scope *operation.Scope, id uuid.UUID) (contract.Patient, error) {
 
 // FindByIDs returns the patients that exist among ids. Auditing their use is left to the caller.
 func FindByIDs(scope *operation.Scope, ids []uuid.UUID) (map[uuid.UUID]contract.Patient, error) {
-	var rows []patientRow
-	if err := selectPatients(scope).Where("id = ANY(?)", database.UUIDArray(ids)).Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[patientRow](selectPatients(scope).Where("id = ANY(?)", database.UUIDArray(ids)), len(ids))
+	if err != nil {
 		return nil, fmt.Errorf("find patients count=%d: %w", len(ids), err)
 	}
 	patients := collection.Map(rows, patientRow.toContract)
@@ -76,8 +76,8 @@ func List(scope *operation.Scope, params contract.ListPatientsParams) (contract.
 	// Choosing the ids first lets a search scan only patients_kana_idx. The limit is a literal,
 	// because PostgreSQL overestimates a bound one and then plans each search again.
 	isOnPage := fmt.Sprintf("id = ANY(ARRAY(? LIMIT %d))", page.QueryLimit())
-	rows := make([]patientRow, 0, page.QueryLimit())
-	if err := selectPatients(scope).Where(isOnPage, matches).Order(kanaOrder).Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[patientRow](selectPatients(scope).Where(isOnPage, matches).Order(kanaOrder), page.QueryLimit())
+	if err != nil {
 		return list, fmt.Errorf("list patients: %w", err)
 	}
 	rows, list.NextCursor, err = paging.Trim(page, rows, func(row patientRow) pageKey { return pageKey{row.SortKey, row.ID} })

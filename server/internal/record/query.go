@@ -48,8 +48,8 @@ func findRecord(scope *operation.Scope, query *gorm.DB, id uuid.UUID) (recordRow
 }
 
 func findRecords(scope *operation.Scope, query *gorm.DB) ([]contract.VisitRecord, error) {
-	var rows []recordRow
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[recordRow](query, 0)
+	if err != nil {
 		return nil, fmt.Errorf("list records: %w", err)
 	}
 	return attachPhotos(scope, rows)

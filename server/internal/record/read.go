@@ -77,10 +77,9 @@ type readingRow struct {
 func ListVitals(scope *operation.Scope, patientID uuid.UUID, days *int) (contract.VitalReadingList, error) {
 	end := calendar.GetDayEnd(calendar.GetDate(scope.Now))
 	start := end.AddDate(0, 0, -optional.GetOr(days, defaultVitalsDays))
-	var rows []readingRow
-	err := queryRecords(scope).Select("id, started_at, vitals").Where(isEffective).
-		Where("patient_id = ? AND started_at >= ? AND started_at < ?", patientID, start, end).
-		Order(newestFirst).Find(&rows).Error
+	query := queryRecords(scope).Select("id, started_at, vitals").Where(isEffective).
+		Where("patient_id = ? AND started_at >= ? AND started_at < ?", patientID, start, end)
+	rows, err := database.FindAll[readingRow](query.Order(newestFirst), 0)
 	if err != nil {
 		return contract.VitalReadingList{}, fmt.Errorf("list vitals patient_id=%s: %w", patientID, err)
 	}

@@ -49,8 +49,8 @@ func List(scope *operation.Scope, params contract.ListVisitsParams) (contract.Vi
 	if page.After != nil {
 		query = query.Where("(start, id) > (?, ?)", page.After.Time, page.After.ID)
 	}
-	var rows []visitRow
-	if err := query.Order("start, id").Limit(page.QueryLimit()).Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[visitRow](query.Order("start, id").Limit(page.QueryLimit()), page.QueryLimit())
+	if err != nil {
 		return list, fmt.Errorf("list visits: %w", err)
 	}
 	rows, list.NextCursor, err = paging.Trim(page, rows, func(row visitRow) paging.TimeKey {
@@ -95,8 +95,8 @@ func findRow(query *gorm.DB, id uuid.UUID) (visitRow, error) {
 }
 
 func findRows(query *gorm.DB, ids []uuid.UUID) ([]visitRow, error) {
-	var rows []visitRow
-	if err := query.Where("id = ANY(?)", database.UUIDArray(ids)).Find(&rows).Error; err != nil {
+	rows, err := database.FindAll[visitRow](query.Where("id = ANY(?)", database.UUIDArray(ids)), len(ids))
+	if err != nil {
 		return nil, fmt.Errorf("find visits count=%d: %w", len(ids), err)
 	}
 	return rows, nil
