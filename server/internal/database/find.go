@@ -15,7 +15,7 @@ func FindAll[Row any](query *gorm.DB, capacity int) ([]Row, error) {
 	if err != nil {
 		return nil, err
 	}
-	defer cursor.Close()
+	defer cursor.Close() //nolint:errcheck // Err reports a failure to close after the last row.
 
 	columns, err := cursor.Columns()
 	if err != nil {
