@@ -21,7 +21,7 @@ const REACT_IMPORTS = ['react', 'react-native', 'react-i18next'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['*.generated.*', 'android/', 'ios/', 'server/'],
+  ignorePatterns: ['*.generated.*', '/android/', '/ios/', '/server/'],
   rules: {
     'react/react-in-jsx-scope': 'off',
     'no-void': ['error', { allowAsStatement: true }],
