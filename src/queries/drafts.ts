@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { getTokyoDate, addDays } from '../domain/calendar';
 import { RECENT_RECORD_DAY_COUNT } from '../sync/cache/queries';
 import type { Draft } from '../sync/drafts/draft';
@@ -63,10 +69,14 @@ export function useOpenedDraft({
       isOpening.current = true;
       recordWriter
         .openDraft({ visit: visit.data, recordId }, records.data ?? [])
-        .then(setData, error => {
-          isOpening.current = false;
-          setOpenError(error);
-        });
+        .then(
+          // Rendering the form is interruptible, so the screen's transition starts first.
+          opened => startTransition(() => setData(opened)),
+          error => {
+            isOpening.current = false;
+            setOpenError(error);
+          },
+        );
     }
   }, [canOpen, visit.data, records.data, recordId, recordWriter]);
 

@@ -98,7 +98,7 @@ export function PastRecordsScreen({
           )
         }
         onEndReached={query.fetchNextPage}
-        initialNumToRender={6}
+        initialNumToRender={4}
         windowSize={7}
         contentContainerStyle={bodyStyle}
       />

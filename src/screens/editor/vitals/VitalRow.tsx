@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../../components/FieldFrame';
@@ -20,10 +20,10 @@ const VALUE_MIN_WIDTH = 64;
 interface Props {
   name: VitalName;
   previousValue: number | null;
-  onOpenPicker(): void;
+  onOpenPicker(name: VitalName): void;
 }
 
-export function VitalRow({
+export const VitalRow = memo(function VitalRowContent({
   name,
   previousValue,
   onOpenPicker,
@@ -58,7 +58,7 @@ export function VitalRow({
             />
             <Touchable
               aria-label={joinParts(label, formatReading(name, value))}
-              onPress={() => onOpenPicker()}
+              onPress={() => onOpenPicker(name)}
               style={styles.value}
             >
               <Typography
@@ -82,7 +82,7 @@ export function VitalRow({
       </View>
     </ErrorAnchor>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingVertical: spacing.sm },

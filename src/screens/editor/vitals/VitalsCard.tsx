@@ -46,7 +46,7 @@ export function VitalsCard({
             key={name}
             name={name}
             previousValue={previousVitals[name] ?? null}
-            onOpenPicker={() => setPickerName(name)}
+            onOpenPicker={setPickerName}
           />
         ))}
       </RowsCard>
