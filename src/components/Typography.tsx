@@ -23,6 +23,7 @@ export function Typography({
 }: Props): ReactElement {
   return (
     <Text
+      lineBreakStrategyIOS="push-out"
       {...textProps}
       style={[
         styles.base,

@@ -109,7 +109,7 @@ export const patients: typeof source = {
       weight: 'Wt',
     },
     chartLabel: '{{measure}} chart (readings: {{total}})',
-    empty: 'No {{measure}} readings in the last {{days}} days',
+    empty: '{{measure}}: no readings in {{days}} days',
     latest: 'Latest {{value}} ({{date}})',
     showList: 'List',
     listTitle: '{{measure}} readings',

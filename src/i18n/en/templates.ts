@@ -28,7 +28,7 @@ export const templates: typeof source = {
     label: 'Label',
     labelPlaceholder: 'e.g. Skin condition',
     text: 'Text for the record',
-    textPlaceholder: 'e.g. Alert and conversing well.',
+    textPlaceholder: 'e.g. Alert and talkative.',
     textHint: 'If empty, the label is used',
     choices: 'Choices',
     choicesPlaceholder: 'e.g. intact, redness, wound',

@@ -8,6 +8,7 @@ import {
   FloatingButton,
 } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
+import { usePatientSearch } from '../../queries/patients';
 import { useProfile } from '../../queries/session';
 import { PatientSearchView } from './list/PatientSearchView';
 
@@ -15,6 +16,9 @@ export function PatientListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useProfile().role === 'admin';
+  const { data, error } = usePatientSearch({ query: '', assignedOnly: false });
+  // A failed list shows its retry button where the floating button would be.
+  const showsAddButton = isAdmin && (data !== undefined || !error);
   const openPatient = useCallback(
     ({ id }: Patient) =>
       navigation.navigate('PatientDetail', { patientId: id }),
@@ -25,9 +29,9 @@ export function PatientListScreen(): ReactElement {
       <PatientSearchView
         title={t('common.tabs.Patients')}
         onSelect={openPatient}
-        contentStyle={isAdmin && styles.aboveButton}
+        contentStyle={showsAddButton && styles.aboveButton}
       />
-      {isAdmin && (
+      {showsAddButton && (
         <FloatingButton
           label={t('patients.list.add')}
           onPress={() => navigation.navigate('PatientForm', {})}
