@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native.*|@react-navigation|@noble|uuid|fast-check|pure-rand|gifted-charts-core|standard-navigation)/)',
+    'node_modules/(?!(.*react-native.*|@react-navigation|@noble|uuid|gifted-charts-core|standard-navigation)/)',
   ],
   testTimeout: 30_000,
 };
