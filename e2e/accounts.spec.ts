@@ -1,7 +1,9 @@
+import type { Page } from '@playwright/test';
 import {
   createAccount,
   readMailedCode,
   TEST_PASSWORD,
+  type Backend,
 } from '../dev/client/accounts';
 import {
   enterMailedCode,
@@ -41,18 +43,39 @@ test('an unknown account can sign out', async ({ backend, openDevice }) => {
   await expect(getButton(page, 'サインイン')).toBeVisible();
 });
 
-test('registering an agency makes its first admin', async ({
-  backend,
-  openDevice,
-}) => {
-  const email = createEmail();
-  const { page } = await openDevice();
-
+async function registerAgencyFromWelcome(
+  page: Page,
+  backend: Backend,
+  email: string,
+) {
   await getButton(page, '管理者の方：ステーションを登録').click();
   await getField(page, 'ステーション名').fill('あおば訪問看護');
   await getField(page, '氏名').fill('中村 恵');
   await submitCredentials(page, email);
   await enterMailedCode(page, backend, email);
+}
+
+test('registering an agency makes its first admin', async ({
+  backend,
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+
+  await registerAgencyFromWelcome(page, backend, createEmail());
+
+  await getTab(page, '設定').click();
+  await expect(page.getByText('あおば訪問看護・管理者')).toBeVisible();
+});
+
+test('a manager who created a plain account first can register the agency', async ({
+  backend,
+  openDevice,
+}) => {
+  const email = createEmail();
+  await createAccount(backend, { email, displayName: '中村 恵' });
+  const { page } = await openDevice();
+
+  await registerAgencyFromWelcome(page, backend, email);
 
   await getTab(page, '設定').click();
   await expect(page.getByText('あおば訪問看護・管理者')).toBeVisible();

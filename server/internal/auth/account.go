@@ -51,6 +51,15 @@ func (s *Service) SignUp(ctx context.Context, input contract.SignUpInput) (contr
 	if pending.PasswordHash, err = s.Passwords.hashPassword(input.Password); err != nil {
 		return contract.Challenge{}, err
 	}
+	if pending.AgencyName != nil {
+		stored, err := findAccount(s.DB.WithContext(ctx), pending.Email)
+		if err != nil {
+			return contract.Challenge{}, err
+		}
+		if s.Passwords.matchesPassword(stored, input.Password) {
+			pending.PasswordHash = stored.PasswordHash
+		}
+	}
 	return s.issueChallenge(ctx, pending)
 }
 
@@ -61,24 +70,58 @@ func (s *Service) mayRegisterAgency(email string) bool {
 	})
 }
 
-// createAccount creates what a verified sign-up asked for. It never overwrites an account.
-func createAccount(db *gorm.DB, verified challenge, now time.Time) (uuid.UUID, error) {
-	created := account{ID: uuid.New(), Email: verified.Email, PasswordHash: verified.PasswordHash, CreatedAt: now}
-	err := db.Create(&created).Error
-	switch {
-	case database.IsUniqueViolation(err, "accounts_email_key"):
-		return uuid.Nil, onetimecode.ErrInvalid
-	case err != nil:
-		return uuid.Nil, fmt.Errorf("create account challenge_id=%s: %w", verified.ID, err)
-	case verified.AgencyName == nil:
-		return created.ID, nil
+// completeSignUp creates what a verified sign-up asked for, given the account stored at its address,
+// if any. It never overwrites an account.
+func completeSignUp(db *gorm.DB, verified challenge, stored *account, now time.Time) (uuid.UUID, error) {
+	isAllowed, err := maySignUp(db, verified, stored)
+	if err != nil {
+		return uuid.Nil, err
 	}
-	return created.ID, staff.RegisterAgency(db, staff.Registration{
+	if !isAllowed {
+		return uuid.Nil, onetimecode.ErrInvalid
+	}
+	if stored == nil {
+		if stored, err = createAccount(db, verified, now); err != nil {
+			return uuid.Nil, err
+		}
+	}
+	if verified.AgencyName == nil {
+		return stored.ID, nil
+	}
+	return stored.ID, staff.RegisterAgency(db, staff.Registration{
 		AgencyName:  *verified.AgencyName,
-		AccountID:   created.ID,
-		Email:       created.Email,
+		AccountID:   stored.ID,
+		Email:       stored.Email,
 		DisplayName: verified.DisplayName,
 	}, now)
+}
+
+// maySignUp reports whether a sign-up can complete at an address whose account is stored, or nil.
+// An existing account can only register an agency, with its own password and while it has none.
+func maySignUp(db *gorm.DB, signUp challenge, stored *account) (bool, error) {
+	if stored == nil {
+		return true, nil
+	}
+	if signUp.AgencyName == nil || signUp.PasswordHash != stored.PasswordHash {
+		return false, nil
+	}
+	var memberCount int64
+	if err := db.Table("staff").Where("account_id = ?", stored.ID).Count(&memberCount).Error; err != nil {
+		return false, fmt.Errorf("count staff account_id=%s: %w", stored.ID, err)
+	}
+	return memberCount == 0, nil
+}
+
+func createAccount(db *gorm.DB, verified challenge, now time.Time) (*account, error) {
+	created := account{ID: uuid.New(), Email: verified.Email, PasswordHash: verified.PasswordHash, CreatedAt: now}
+	err := db.Create(&created).Error
+	if database.IsUniqueViolation(err, "accounts_email_key") {
+		return nil, onetimecode.ErrInvalid
+	}
+	if err != nil {
+		return nil, fmt.Errorf("create account challenge_id=%s: %w", verified.ID, err)
+	}
+	return &created, nil
 }
 
 // findAccount returns nil for an unregistered address.

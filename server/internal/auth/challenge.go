@@ -28,7 +28,7 @@ type challenge struct {
 	ID      uuid.UUID
 	Purpose challengePurpose
 	Email   string
-	// PasswordHash is the new account's hash for a sign-up, and the hash that matched for a sign-in.
+	// PasswordHash is the stored hash that the request's password matched, or else a new account's hash.
 	PasswordHash string
 	DisplayName  string
 	AgencyName   *string

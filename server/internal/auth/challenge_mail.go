@@ -26,17 +26,18 @@ const alreadyRegisteredMailBody = `「ゆびさき」のアカウント作成を
 
 アプリのサインイン画面からサインインしてください。
 パスワードをお忘れの場合は、同じ画面から再設定できます。
+まだどのステーションにも所属していない方は、登録済みのパスワードを入力すると、ステーションを登録できます。
 
 お心当たりがない場合は、このメールを削除してください。アカウントは変更されていません。
 `
 
-var codeMailWording = map[challengePurpose]struct{ action, warning string }{
+var codeMailTexts = map[challengePurpose]struct{ action, warning string }{
 	purposeSignUp:        {"アカウント作成", "お心当たりがない場合は、このメールを削除してください。"},
 	purposeSignIn:        {"サインイン", "お心当たりがない場合は、パスワードが知られているおそれがあります。すぐに再設定してください。"},
 	purposePasswordReset: {"パスワード再設定", "お心当たりがない場合は、このメールを削除してください。パスワードは変更されません。"},
 }
 
-// SendMail mails the code of an open challenge. A sign-up at a registered address gets a notice
+// SendMail mails the code of an open challenge. A sign-up that cannot complete gets a notice
 // instead, and a reset at an unregistered one gets nothing.
 func (s *Service) SendMail(ctx context.Context, id uuid.UUID) error {
 	db := s.DB.WithContext(ctx)
@@ -50,18 +51,24 @@ func (s *Service) SendMail(ctx context.Context, id uuid.UUID) error {
 	}
 
 	stored, err := findAccount(db, pending.Email)
-	switch {
-	case err != nil:
+	if err != nil {
 		return err
-	case pending.Purpose == purposeSignUp && stored != nil:
-		return s.Sender.Send(ctx, mail.Message{To: pending.Email, Subject: "このメールアドレスは登録済みです", Body: alreadyRegisteredMailBody})
-	case pending.Purpose != purposeSignUp && stored == nil:
+	}
+	if pending.Purpose == purposeSignUp {
+		isAllowed, err := maySignUp(db, pending, stored)
+		if err != nil {
+			return err
+		}
+		if !isAllowed {
+			return s.Sender.Send(ctx, mail.Message{To: pending.Email, Subject: "このメールアドレスは登録済みです", Body: alreadyRegisteredMailBody})
+		}
+	} else if stored == nil {
 		return nil
 	}
-	wording := codeMailWording[pending.Purpose]
+	texts := codeMailTexts[pending.Purpose]
 	return s.Sender.Send(ctx, mail.Message{
 		To:      pending.Email,
-		Subject: wording.action + "の確認コード",
-		Body:    fmt.Sprintf(codeMailFormat, wording.action, s.Codes.DeriveCode(id), challengeLifetimeMinutes, wording.warning),
+		Subject: texts.action + "の確認コード",
+		Body:    fmt.Sprintf(codeMailFormat, texts.action, s.Codes.DeriveCode(id), challengeLifetimeMinutes, texts.warning),
 	})
 }

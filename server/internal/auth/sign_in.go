@@ -5,10 +5,10 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/contract"
+	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/onetimecode"
 	"yubisaki/server/internal/optional"
 	"yubisaki/server/internal/text"
@@ -59,14 +59,14 @@ func (s *Service) Verify(ctx context.Context, input contract.VerifyInput) (contr
 }
 
 func (s *Service) resolveAccount(db *gorm.DB, verified challenge) (uuid.UUID, error) {
-	if verified.Purpose == purposeSignUp {
-		return createAccount(db, verified, s.Clock.Now())
-	}
 	// The lock orders this sign-in against a password reset, which either revokes the new session
-	// or has already changed the hash.
-	stored, err := findAccount(db.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}), verified.Email)
+	// or has already changed the hash, and against another registration of an agency.
+	stored, err := findAccount(db.Clauses(database.LockForUpdate), verified.Email)
 	if err != nil {
 		return uuid.Nil, err
+	}
+	if verified.Purpose == purposeSignUp {
+		return completeSignUp(db, verified, stored, s.Clock.Now())
 	}
 	if stored == nil || stored.PasswordHash != verified.PasswordHash {
 		return uuid.Nil, onetimecode.ErrInvalid

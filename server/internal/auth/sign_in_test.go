@@ -77,7 +77,7 @@ func TestThrottleRefusesCorrectPasswordForFifteenMinutes(t *testing.T) {
 	apitest.RequireStatus(t, signIn(t, server, email, apitest.Password), http.StatusOK)
 }
 
-func TestThrottleSparesOtherAccounts(t *testing.T) {
+func TestThrottleDoesNotAffectOtherAccounts(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.RegisterAgency(t).Profile.Email

@@ -88,6 +88,56 @@ func TestSecondPendingSignUpDoesNotOverwriteAccount(t *testing.T) {
 	apitest.RequireStatus(t, signIn(t, server, email, apitest.Password), http.StatusOK)
 }
 
+func newAgencySignUpInput(email string) contract.SignUpInput {
+	input := newSignUpInput(email)
+	input.AgencyName = new("あおば訪問看護")
+	return input
+}
+
+func TestAccountWithoutAgencyRegistersOneWithItsPassword(t *testing.T) {
+	t.Parallel()
+	server, email := apitest.StartServer(t), apitest.NewEmail()
+	account := server.CreateAccount(t, email)
+
+	pending := requestCode(t, server, "/auth/sign-up", email, newAgencySignUpInput(email))
+	apitest.RequireStatus(t, verifyCode(t, server, pending), http.StatusOK)
+
+	require.Equal(t, "あおば訪問看護", apitest.Decode[contract.Profile](t, account.Get(t, "/me"), http.StatusOK).Agency.Name)
+}
+
+func TestAgencySignUpWithAnotherPasswordMailsNoticeWithoutCode(t *testing.T) {
+	t.Parallel()
+	server, email := apitest.StartServer(t), apitest.NewEmail()
+	server.CreateAccount(t, email)
+	input := newAgencySignUpInput(email)
+	input.Password = "another-password"
+
+	actual := requestCode(t, server, "/auth/sign-up", email, input)
+
+	require.Empty(t, actual.Code)
+}
+
+func TestAgencySignUpByMemberMailsNoticeWithoutCode(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	email := server.RegisterAgency(t).Profile.Email
+
+	actual := requestCode(t, server, "/auth/sign-up", email, newAgencySignUpInput(email))
+
+	require.Empty(t, actual.Code)
+}
+
+func TestSecondPendingAgencySignUpIsRefused(t *testing.T) {
+	t.Parallel()
+	server, email := apitest.StartServer(t), apitest.NewEmail()
+	server.CreateAccount(t, email)
+	first := requestCode(t, server, "/auth/sign-up", email, newAgencySignUpInput(email))
+	second := requestCode(t, server, "/auth/sign-up", email, newAgencySignUpInput(email))
+	apitest.RequireStatus(t, verifyCode(t, server, first), http.StatusOK)
+
+	requireInvalidCode(t, verifyCode(t, server, second))
+}
+
 func TestOnlyListedAddressesRegisterAgency(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t, func(settings *config.Config) { settings.AgencyAdminEmails = []string{" Owner@Example.jp"} })
