@@ -64,6 +64,39 @@ test.describe('templates', () => {
 });
 
 test.describe('vitals', () => {
+  test('a number typed on the keypad is kept when the picker is closed', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    const picker = page.getByRole('dialog');
+    await openVisit(page);
+    await getVitalValue(page, 'tempC').click();
+    await getButton(picker, 'テンキー').click();
+    await picker.getByRole('textbox').pressSequentially('37.8');
+
+    await getButton(picker, '閉じる').click();
+
+    await expect(getVitalValue(page, 'tempC')).toHaveText('37.8');
+  });
+
+  test('text that is no number leaves the vital unchanged when the picker is closed', async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.nurse);
+    const picker = page.getByRole('dialog');
+    await openVisit(page);
+    await typeVital(page, 'tempC', '36.5');
+    await getVitalValue(page, 'tempC').click();
+    await getButton(picker, 'テンキー').click();
+    await picker.getByRole('textbox').pressSequentially('37..8');
+
+    await getButton(picker, '閉じる').click();
+
+    await expect(getVitalValue(page, 'tempC')).toHaveText('36.5');
+  });
+
   test('acceptance check 5: SpO2 120 blocks Submit with an error at the field', async ({
     station,
     visit,

@@ -23,7 +23,7 @@ import {
 /** Below this window height the cells shrink, so that all five rows fit without scrolling. */
 const COMPACT_WINDOW_HEIGHT = 660;
 
-export interface VitalInputProps {
+interface Props {
   name: VitalName;
   currentValue: number | null;
   previousValue: number | null;
@@ -36,7 +36,7 @@ export function ValueGrid({
   currentValue,
   previousValue,
   onSelect,
-}: VitalInputProps): ReactElement {
+}: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [values, setValues] = useState(() =>

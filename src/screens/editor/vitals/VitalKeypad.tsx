@@ -6,22 +6,42 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { FieldError } from '../../../components/FieldFrame';
 import { TextBox } from '../../../components/TextBox';
 import { parseVitalText, TYPICAL_VITALS } from '../../../domain/vitalInput';
-import { formatVitalValue, VITAL_DECIMAL_COUNTS } from '../../../domain/vitals';
+import {
+  formatVitalValue,
+  VITAL_DECIMAL_COUNTS,
+  type VitalName,
+} from '../../../domain/vitals';
 import { typeScale } from '../../../theme';
-import type { VitalInputProps } from './ValueGrid';
+
+interface Props {
+  name: VitalName;
+  currentValue: number | null;
+  /** Called while typing, so that leaving the keypad keeps the number. */
+  onChange(value: number | null): void;
+  /** Null means not measured. */
+  onSelect(value: number | null): void;
+}
 
 /** Takes any number from the system keypad. A value out of range is reported at its row. */
 export function VitalKeypad({
   name,
   currentValue,
+  onChange,
   onSelect,
-}: VitalInputProps): ReactElement {
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const [initialValue] = useState(currentValue);
   const [text, setText] = useState(
     currentValue === null ? '' : formatVitalValue(name, currentValue),
   );
   const [rejectedText, setRejectedText] = useState<string>();
   const isRejected = text === rejectedText;
+
+  function changeText(newText: string): void {
+    setText(newText);
+    const value = parseVitalText(name, newText);
+    onChange(value === undefined ? initialValue : value);
+  }
 
   function confirmText(): void {
     const value = parseVitalText(name, text);
@@ -41,7 +61,7 @@ export function VitalKeypad({
         inputMode={VITAL_DECIMAL_COUNTS[name] > 0 ? 'decimal' : 'numeric'}
         invalid={isRejected}
         defaultValue={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={confirmText}
         style={styles.input}
       />

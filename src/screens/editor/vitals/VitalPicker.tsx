@@ -51,8 +51,12 @@ export function VitalPicker({
   const currentValue = vitals[name] ?? null;
   const previousValue = previousVitals[name] ?? null;
 
-  function recordValue(value: number | null): void {
+  function changeValue(value: number | null): void {
     form.change('vitals', { ...vitals, [name]: value });
+  }
+
+  function recordValue(value: number | null): void {
+    changeValue(value);
     const nextName = isRoutine
       ? ROUTINE_NAMES[ROUTINE_NAMES.indexOf(name) + 1]
       : undefined;
@@ -66,7 +70,6 @@ export function VitalPicker({
     }
   }
 
-  const Input = usesKeypad ? VitalKeypad : ValueGrid;
   return (
     <Sheet hidesTitle title={t('editor.vitals.pickerTitle')} onClose={onClose}>
       {isRoutine && (
@@ -101,13 +104,23 @@ export function VitalPicker({
           onPress={() => setUsesKeypad(!usesKeypad)}
         />
       </View>
-      <Input
-        key={name}
-        name={name}
-        currentValue={currentValue}
-        previousValue={previousValue}
-        onSelect={recordValue}
-      />
+      {usesKeypad ? (
+        <VitalKeypad
+          key={name}
+          name={name}
+          currentValue={currentValue}
+          onChange={changeValue}
+          onSelect={recordValue}
+        />
+      ) : (
+        <ValueGrid
+          key={name}
+          name={name}
+          currentValue={currentValue}
+          previousValue={previousValue}
+          onSelect={recordValue}
+        />
+      )}
     </Sheet>
   );
 }
