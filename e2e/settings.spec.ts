@@ -4,6 +4,7 @@ import { formatLongDate } from '../src/i18n/formatters';
 import { openSetting, signInFromWelcome } from './support/accountActions';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getTab } from './support/locators';
+import { setAgencyFlags } from './support/serverWrites';
 import { getToday } from './support/time';
 
 test('the language follows the phone', async ({ openDevice }) => {
@@ -46,6 +47,22 @@ test('the agency form saves one level of an addition', async ({
     'enhancedType3',
     'twentyFourHourResponse',
   ]);
+});
+
+test('saving the name keeps a notification that was added meanwhile', async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+  await openSetting(page, 'ステーション情報');
+  await getField(page, 'ステーション名').fill('あおば訪問看護');
+  await setAgencyFlags(station, ['twentyFourHourResponse']);
+
+  await getButton(page, '保存する').click();
+
+  await expect(page.getByText('あおば訪問看護・管理者')).toBeVisible();
+  const { agency } = await getData(station.admin.api.GET('/me'));
+  expect(agency.billingFlags).toEqual(['twentyFourHourResponse']);
 });
 
 test('a nurse signs their lost phone out from another one', async ({

@@ -71,6 +71,45 @@ test('a resent invitation replaces the earlier code', async ({
   await expect(getTab(page, 'ホーム')).toBeVisible();
 });
 
+test('correcting a mistyped address mails the invitation to the new one', async ({
+  backend,
+  station,
+  openDevice,
+}) => {
+  const email = createEmail();
+  await station.admin.api.POST('/staff', {
+    body: { email: createEmail(), displayName: '木村 優', role: 'nurse' },
+  });
+  const { page } = await openDevice(station.admin);
+  await openStaffMember(page, '木村 優');
+
+  await getField(page, 'メールアドレス').fill(email);
+  await getButton(page, '保存する').click();
+
+  expect(await readMailedCode(backend, email)).toMatch(/^[A-Z0-9]{10}$/);
+});
+
+test('saving a name keeps a profession that was changed meanwhile', async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+  await openStaffMember(page, '佐藤 美咲');
+  await getField(page, '氏名').fill('田中 美咲');
+  await station.admin.api.PUT('/staff/{id}', {
+    params: { path: { id: station.nurse.profile.id } },
+    body: { profession: 'therapist' },
+  });
+
+  await getButton(page, '保存する').click();
+
+  await expect(page.getByText('保存しました')).toBeVisible();
+  expect(await getData(station.nurse.api.GET('/me'))).toMatchObject({
+    displayName: '田中 美咲',
+    profession: 'therapist',
+  });
+});
+
 test('a nurse has no Templates tab and no management rows', async ({
   station,
   openDevice,

@@ -39,7 +39,9 @@ paths:
       operationId: signUp
       tags: [auth]
       summary: Mail a code that creates an account
-      description: An address that may not register an agency gets `not_allowed` at `agencyName`.
+      description: >-
+        An address that may not register an agency gets `not_allowed` at `agencyName`. An account
+        that belongs to no agency registers one by sending its own password.
       security: []
       requestBody:
         required: true
@@ -1161,7 +1163,7 @@ components:
           { type: array, items: { $ref: '#/components/schemas/AgencyFlag' } }
     AgencyInput:
       type: object
-      required: [name, billingFlags]
+      description: An omitted field keeps its value.
       properties:
         name: { type: string, minLength: 1, maxLength: 100 }
         billingFlags:
@@ -1233,8 +1235,15 @@ components:
         profession: { $ref: '#/components/schemas/Profession' }
     StaffUpdate:
       type: object
-      required: [displayName, role, profession, active]
+      description: An omitted field keeps its value.
       properties:
+        email:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 254,
+            description: 'Changes only until the invitation is accepted, and mails a new code.',
+          }
         displayName: { type: string, minLength: 1, maxLength: 50 }
         role: { $ref: '#/components/schemas/Role' }
         profession: { $ref: '#/components/schemas/Profession' }

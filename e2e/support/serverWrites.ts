@@ -19,18 +19,16 @@ export function setStaffActive(
   { profile }: Member,
   active: boolean,
 ) {
-  const { id, displayName, role, profession } = profile;
   return getData(
     admin.api.PUT('/staff/{id}', {
-      params: { path: { id } },
-      body: { displayName, role, profession, active },
+      params: { path: { id: profile.id } },
+      body: { active },
     }),
   );
 }
 
 export function setAgencyFlags({ admin }: Station, billingFlags: AgencyFlag[]) {
-  const body = { name: admin.profile.agency.name, billingFlags };
-  return getData(admin.api.PUT('/agency', { body }));
+  return getData(admin.api.PUT('/agency', { body: { billingFlags } }));
 }
 
 export function updateRecord(

@@ -34,20 +34,14 @@ export function useInviteStaff(): UseMutationResult<
   });
 }
 
-/** Fields that the change omits keep the values of `staff`. */
+/** Fields that the change omits keep their values on the server. */
 export function useUpdateStaff(
-  staff: Staff,
-): UseMutationResult<Staff, Error, Partial<StaffUpdate>> {
+  id: string,
+): UseMutationResult<Staff, Error, StaffUpdate> {
   const api = useApi();
-  const { id, displayName, role, profession, active } = staff;
   return useMutation({
-    mutationFn: change =>
-      getData(
-        api.PUT('/staff/{id}', {
-          params: { path: { id } },
-          body: { displayName, role, profession, active, ...change },
-        }),
-      ),
+    mutationFn: body =>
+      getData(api.PUT('/staff/{id}', { params: { path: { id } }, body })),
     onSuccess: useStoreStaff(),
   });
 }

@@ -46,7 +46,7 @@ func (h *handler) UpdateStaff(c fiber.Ctx, id contract.ID, _ contract.UpdateStaf
 		return err
 	}
 	return h.respondToWrite(c, fiber.StatusOK, func(tx *operation.Transaction) (any, error) {
-		return staff.Update(tx, id, input)
+		return staff.Update(tx, h.Invitations, id, input)
 	})
 }
 

@@ -52,9 +52,7 @@ func (c *Client) AddStaff(t testing.TB, role contract.Role) *Client {
 // SetActive has this admin deactivate or reactivate member.
 func (c *Client) SetActive(t testing.TB, member *Client, active bool) Response {
 	t.Helper()
-	profile := member.Profile
-	input := contract.StaffUpdate{DisplayName: profile.DisplayName, Role: profile.Role, Profession: profile.Profession, Active: active}
-	return c.Put(t, "/staff/"+profile.ID.String(), input)
+	return c.Put(t, "/staff/"+member.Profile.ID.String(), contract.StaffUpdate{Active: &active})
 }
 
 func (s *Server) verifyChallenge(t testing.TB, email string, challengeResponse Response) *Client {

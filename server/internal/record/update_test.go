@@ -144,7 +144,7 @@ func withProfession(profession contract.Profession) func(*contract.RecordInput) 
 
 func setAgencyFlags(t *testing.T, admin *apitest.Client, flags ...contract.AgencyFlag) {
 	t.Helper()
-	apitest.RequireStatus(t, admin.Put(t, "/agency", contract.AgencyInput{Name: "さくら", BillingFlags: flags}), http.StatusOK)
+	apitest.RequireStatus(t, admin.Put(t, "/agency", contract.AgencyInput{BillingFlags: &flags}), http.StatusOK)
 }
 
 func TestBillingFactsAreCopiedAtSubmission(t *testing.T) {

@@ -6,13 +6,13 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/audit"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
+	"yubisaki/server/internal/optional"
 	"yubisaki/server/internal/text"
 )
 
@@ -63,19 +63,22 @@ func RegisterAgency(db *gorm.DB, registration Registration, now time.Time) error
 	})
 }
 
-// UpdateAgency changes the caller's agency.
+// UpdateAgency changes the fields that input holds in the caller's agency.
 func UpdateAgency(tx *operation.Transaction, input contract.AgencyInput) (contract.Agency, error) {
 	if err := tx.Caller.RequireAdmin(); err != nil {
 		return contract.Agency{}, err
 	}
-	if text.IsBlank(input.Name) {
+	updated, err := findAgency(tx.DB.Clauses(database.LockForUpdate), tx.Caller.AgencyID)
+	if err != nil {
+		return contract.Agency{}, err
+	}
+	updated.Name = text.Trim(optional.GetOr(input.Name, updated.Name))
+	updated.BillingFlags.Data = optional.GetOr(input.BillingFlags, updated.BillingFlags.Data)
+	if updated.Name == "" {
 		return contract.Agency{}, apperror.InvalidField("name", contract.FieldErrorCodeRequired)
 	}
 
-	var updated agency
-	err := tx.DB.Model(&updated).Clauses(clause.Returning{}).Where("id = ?", tx.Caller.AgencyID).
-		Updates(map[string]any{"name": text.Trim(input.Name), "billing_flags": database.NewJSON(input.BillingFlags)}).Error
-	if err != nil {
+	if err := tx.DB.Model(&updated).Select("name", "billing_flags").Updates(updated).Error; err != nil {
 		return contract.Agency{}, fmt.Errorf("update agency id=%s: %w", tx.Caller.AgencyID, err)
 	}
 	tx.Audit(audit.Entry{Action: contract.AuditActionUpdate, ResourceType: contract.AuditResourceAgency, ResourceID: &updated.ID})

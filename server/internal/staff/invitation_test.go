@@ -92,7 +92,7 @@ func TestInvitationExpiresAfterSevenDays(t *testing.T) {
 func TestDeactivatedInviteeCannotJoin(t *testing.T) {
 	t.Parallel()
 	invited := startInvitation(t)
-	input := contract.StaffUpdate{DisplayName: "鈴木 花子", Role: contract.RoleNurse, Profession: contract.ProfessionNurse, Active: false}
+	input := contract.StaffUpdate{Active: new(false)}
 
 	apitest.RequireStatus(t, invited.admin.Put(t, "/staff/"+invited.staff.ID.String(), input), http.StatusOK)
 
@@ -131,10 +131,10 @@ func TestInviteRejectsAddressAlreadyInAgency(t *testing.T) {
 func TestMemberOfAnotherAgencyCanBeInvitedButCannotJoin(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	outsider := server.RegisterAgency(t)
-	apitest.RequireStatus(t, server.RegisterAgency(t).Post(t, "/staff", newInvitationInput(outsider.Profile.Email)), http.StatusCreated)
+	otherAgencyAdmin := server.RegisterAgency(t)
+	apitest.RequireStatus(t, server.RegisterAgency(t).Post(t, "/staff", newInvitationInput(otherAgencyAdmin.Profile.Email)), http.StatusCreated)
 
-	response := acceptInvitation(t, outsider, server.Mailbox.ReadCode(t, outsider.Profile.Email))
+	response := acceptInvitation(t, otherAgencyAdmin, server.Mailbox.ReadCode(t, otherAgencyAdmin.Profile.Email))
 
 	apitest.RequireFieldError(t, response, "code", contract.FieldErrorCodeNotAllowed)
 }
@@ -151,4 +151,33 @@ func TestInvitationMadeDuringRedisOutageIsMailedLater(t *testing.T) {
 	admin.Server.StartInstance(t)
 
 	require.Len(t, admin.Server.Mailbox.ReadCode(t, email), 10)
+}
+
+func TestCorrectedEmailReceivesWorkingCode(t *testing.T) {
+	t.Parallel()
+	invited, email := startInvitation(t), apitest.NewEmail()
+	server := invited.admin.Server
+	account := server.CreateAccount(t, email)
+
+	apitest.RequireStatus(t, invited.admin.Put(t, "/staff/"+invited.staff.ID.String(), contract.StaffUpdate{Email: &email}), http.StatusOK)
+
+	apitest.RequireStatus(t, acceptInvitation(t, account, server.Mailbox.ReadCode(t, email)), http.StatusOK)
+}
+
+func TestCorrectingEmailInvalidatesEarlierCode(t *testing.T) {
+	t.Parallel()
+	invited := startInvitation(t)
+
+	apitest.RequireStatus(t, invited.admin.Put(t, "/staff/"+invited.staff.ID.String(), contract.StaffUpdate{Email: new(apitest.NewEmail())}), http.StatusOK)
+
+	requireRefusedCode(t, invited.Client, invited.code)
+}
+
+func TestCorrectedEmailMustBeUniqueInAgency(t *testing.T) {
+	t.Parallel()
+	invited := startInvitation(t)
+
+	response := invited.admin.Put(t, "/staff/"+invited.staff.ID.String(), contract.StaffUpdate{Email: &invited.admin.Profile.Email})
+
+	apitest.RequireFieldError(t, response, "email", contract.FieldErrorCodeDuplicate)
 }

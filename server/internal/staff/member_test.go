@@ -12,19 +12,38 @@ import (
 
 func demoteToNurse(t *testing.T, admin, member *apitest.Client) apitest.Response {
 	t.Helper()
-	input := contract.StaffUpdate{DisplayName: "佐藤 恵", Role: contract.RoleNurse, Profession: contract.ProfessionNurse, Active: true}
+	input := contract.StaffUpdate{Role: new(contract.RoleNurse)}
 	return admin.Put(t, "/staff/"+member.Profile.ID.String(), input)
 }
 
 func TestUpdateStaffReturnsAndStoresEveryField(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	expected := contract.StaffUpdate{DisplayName: "髙橋 健", Role: contract.RoleAdmin, Profession: contract.ProfessionTherapist, Active: false}
+	expected := contract.StaffUpdate{DisplayName: new("髙橋 健"), Role: new(contract.RoleAdmin), Profession: new(contract.ProfessionTherapist), Active: new(false)}
 
 	actual := apitest.Decode[contract.Staff](t, station.Admin.Put(t, "/staff/"+station.Nurse.Profile.ID.String(), expected), http.StatusOK)
 
-	require.Equal(t, expected, contract.StaffUpdate{DisplayName: actual.DisplayName, Role: actual.Role, Profession: actual.Profession, Active: actual.Active})
+	require.Equal(t, expected, contract.StaffUpdate{DisplayName: &actual.DisplayName, Role: &actual.Role, Profession: &actual.Profession, Active: &actual.Active})
 	require.Equal(t, actual, apitest.Decode[contract.StaffList](t, station.Admin.Get(t, "/staff"), http.StatusOK).Items[1])
+}
+
+func TestRenamingKeepsDeactivation(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	station.Admin.SetActive(t, station.Nurse, false)
+
+	response := station.Admin.Put(t, "/staff/"+station.Nurse.Profile.ID.String(), contract.StaffUpdate{DisplayName: new("髙橋 健")})
+
+	require.False(t, apitest.Decode[contract.Staff](t, response, http.StatusOK).Active)
+}
+
+func TestEmailOfJoinedMemberCannotChange(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+
+	response := station.Admin.Put(t, "/staff/"+station.Nurse.Profile.ID.String(), contract.StaffUpdate{Email: new(apitest.NewEmail())})
+
+	apitest.RequireFieldError(t, response, "email", contract.FieldErrorCodeNotAllowed)
 }
 
 func TestDeactivationTakesEffectOnNextRequest(t *testing.T) {

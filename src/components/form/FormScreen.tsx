@@ -89,8 +89,25 @@ interface FormScreenProps<Values> extends LayoutProps {
   initialValues: Values;
   /** Returns translated messages by field name. */
   validate?(values: Values): ValidationErrors;
-  /** A thrown error is shown at its fields or above the button. May also return final-form's submission errors. */
-  onSubmit(values: Values): Promise<SubmissionErrors | void>;
+  /**
+   * `changes` holds the values that differ from `initialValues`. A thrown error is shown at its
+   * fields or above the button. May also return final-form's submission errors.
+   */
+  onSubmit(
+    values: Values,
+    changes: Partial<Values>,
+  ): Promise<SubmissionErrors | void>;
+}
+
+function pickChanges<Values extends object>(
+  values: Values,
+  initialValues: Values,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== initialValues[name as keyof Values],
+    ),
+  ) as Partial<Values>;
 }
 
 /** A screen that holds one form, with a sticky submit button. */
@@ -107,7 +124,7 @@ export function FormScreen<Values extends object>({
       subscription={{}}
       validate={validate}
       onSubmit={(values, form) =>
-        onSubmit(values).catch(error =>
+        onSubmit(values, pickChanges(values, capturedValues)).catch(error =>
           toSubmissionErrors(error, form.getRegisteredFields()),
         )
       }

@@ -67,7 +67,8 @@ export const auth: typeof source = {
     message:
       'This account does not belong to a station yet. When an admin invites you, you get an invitation code by email.',
     code: 'Invitation code',
-    codeHint: 'It works for the account with the invited address',
+    codeHint:
+      'It works for the account with the invited address. If it has expired or you mistyped it several times, ask your admin to resend it.',
     codeLength: 'Enter the code of {{length}} letters and digits',
     submit: 'Join the station',
   },

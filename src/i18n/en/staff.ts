@@ -8,6 +8,7 @@ export const staff: typeof source = {
   sectionTitle: '{{status}} ({{value}})',
   aloneMessage: 'Invite the colleagues who make visits with you.',
   emailHint: 'The invitation code is sent to this address',
+  emailChangeHint: 'Changing it sends a new code to the new address',
   role: 'Role',
   roleHint: 'Admins manage staff, patients and templates, and confirm billing',
   profession: 'Profession',

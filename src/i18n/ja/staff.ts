@@ -6,6 +6,7 @@ export const staff = {
   sectionTitle: '{{status}} {{value}}人',
   aloneMessage: '一緒に訪問する職員を招待しましょう。',
   emailHint: 'このアドレスに招待コードを送ります',
+  emailChangeHint: '変更すると、新しいアドレスに招待コードを送ります',
   role: '権限',
   roleHint: '管理者は、職員・利用者・定型文の管理と算定の確定ができます',
   profession: '職種',

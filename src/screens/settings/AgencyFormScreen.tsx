@@ -23,8 +23,11 @@ export function AgencyFormScreen({
   const { name, feeRevision, billingFlags } = useProfile().agency;
   const { mutateAsync: updateAgency } = useUpdateAgency();
 
-  async function submitValues(values: AgencyInput): Promise<void> {
-    await updateAgency(values);
+  async function submitValues(
+    _: AgencyInput,
+    changes: AgencyInput,
+  ): Promise<void> {
+    await updateAgency(changes);
     showToast(t('common.saved'));
   }
 

@@ -15,7 +15,7 @@ type Action = 'deactivate' | 'reactivate';
 /** Deactivates or reactivates `staff`, after a confirmation. */
 export function ActivationButton({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
-  const update = useUpdateStaff(staff);
+  const update = useUpdateStaff(staff.id);
   // Held in state, so that a live update never reverses what an open sheet confirms.
   const [pendingAction, setPendingAction] = useState<Action>();
   const action = staff.active ? 'deactivate' : 'reactivate';

@@ -17,6 +17,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/toast';
 import { normalizeEmail } from '../../domain/credentials';
+import { getStaffStatus } from '../../domain/staffStatus';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../queries/session';
 import { useStaffList } from '../../queries/staff';
@@ -24,7 +25,7 @@ import { useInviteStaff, useUpdateStaff } from '../../queries/staffAdmin';
 import { ActivationButton } from './ActivationButton';
 import { StaffStatusNotice } from './StaffStatusNotice';
 
-function DutyFields(): ReactElement {
+function RoleAndProfessionFields(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
@@ -79,35 +80,39 @@ function InvitationForm(): ReactElement {
         <DisplayNameField autoComplete="off" />
         <EmailField autoComplete="off" hint={t('staff.emailHint')} />
       </Card>
-      <DutyFields />
+      <RoleAndProfessionFields />
     </FormScreen>
   );
 }
-
-type EditValues = Omit<StaffUpdate, 'active'>;
 
 function EditForm({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
-  const { mutateAsync: updateStaff } = useUpdateStaff(staff);
-  const { displayName, profession, role } = staff;
+  const { mutateAsync: updateStaff } = useUpdateStaff(staff.id);
+  const { displayName, email, profession, role } = staff;
+  const isInvited = getStaffStatus(staff) === 'invited';
 
-  async function submitValues(values: EditValues): Promise<void> {
-    await updateStaff(values);
-    showToast(t('common.saved'));
+  async function submitValues(
+    _: StaffUpdate,
+    changes: StaffUpdate,
+  ): Promise<void> {
+    const saved = await updateStaff(changes);
+    showToast(
+      t(saved.email === email ? 'common.saved' : 'staff.invitationSent'),
+    );
   }
 
   return (
-    <FormScreen<EditValues>
+    <FormScreen<StaffUpdate>
       header={
         <ScreenHeader
           title={t('staff.editTitle')}
-          subtitle={staff.email}
+          subtitle={isInvited ? undefined : email}
           onBack={navigation.goBack}
         />
       }
-      initialValues={{ displayName, profession, role }}
+      initialValues={{ displayName, email, profession, role }}
       submitLabel={t('common.save')}
       onSubmit={submitValues}
       onSubmitted={navigation.goBack}
@@ -115,8 +120,11 @@ function EditForm({ staff }: { staff: Staff }): ReactElement {
       <StaffStatusNotice staff={staff} />
       <Card>
         <DisplayNameField autoComplete="off" />
+        {isInvited && (
+          <EmailField autoComplete="off" hint={t('staff.emailChangeHint')} />
+        )}
       </Card>
-      <DutyFields />
+      <RoleAndProfessionFields />
       {staff.id !== profile.id && <ActivationButton staff={staff} />}
     </FormScreen>
   );
