@@ -4,34 +4,34 @@ import { controls } from './controls';
 
 const store = database.createStore('storage', 'values');
 
-function failIf(isFailing: boolean): void {
-  if (isFailing) {
+function throwIfFailureEnabled(isFailureEnabled: boolean): void {
+  if (isFailureEnabled) {
     throw new Error('simulated storage failure');
   }
 }
 
 export const storage: KeyValueStorage = {
   async getItem(key) {
-    failIf(controls.failsStorageReads);
+    throwIfFailureEnabled(controls.failsStorageReads);
     return (await database.get<string>(key, store)) ?? null;
   },
   async getMany(keys) {
-    failIf(controls.failsStorageReads);
+    throwIfFailureEnabled(controls.failsStorageReads);
     const values = await database.getMany<string | undefined>(keys, store);
     return Object.fromEntries(
       keys.map((key, index) => [key, values[index] ?? null]),
     );
   },
   async getAllKeys() {
-    failIf(controls.failsStorageReads);
+    throwIfFailureEnabled(controls.failsStorageReads);
     return database.keys<string>(store);
   },
   async setItem(key, value) {
-    failIf(controls.failsStorageWrites);
+    throwIfFailureEnabled(controls.failsStorageWrites);
     await database.set(key, value, store);
   },
   async removeMany(keys) {
-    failIf(controls.failsStorageWrites);
+    throwIfFailureEnabled(controls.failsStorageWrites);
     await database.delMany(keys, store);
   },
 };

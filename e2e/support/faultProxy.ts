@@ -22,7 +22,7 @@ export const FAULTS = [
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
-/** Relays HTTP and WebSockets to a server on loopback. `chooseFault` decides what happens to each request. */
+/** Proxies HTTP and WebSockets to a server on loopback. `chooseFault` decides what happens to each request. */
 export async function startFaultProxy(
   serverPort: number,
   chooseFault: () => Fault | undefined,
@@ -30,7 +30,7 @@ export async function startFaultProxy(
 ) {
   const sockets = new Set<Socket>();
 
-  async function forward(
+  async function sendUpstreamRequest(
     { method, url, headers }: IncomingMessage,
     body: Buffer,
   ) {
@@ -51,7 +51,10 @@ export async function startFaultProxy(
       .end(JSON.stringify({ code: 'unavailable', message: 'injected fault' }));
   }
 
-  async function relay(request: IncomingMessage, response: ServerResponse) {
+  async function handleRequest(
+    request: IncomingMessage,
+    response: ServerResponse,
+  ) {
     const fault = chooseFault();
     const body = await buffer(request);
     if (fault === 'dropRequest') {
@@ -63,13 +66,13 @@ export async function startFaultProxy(
     if (fault === 'duplicate') {
       // Half of the copies race the original, and the others arrive after later writes.
       sleep(getRandom() < 0.5 ? 0 : MAX_DELAY_MS)
-        .then(() => forward(request, body))
+        .then(() => sendUpstreamRequest(request, body))
         .catch(() => undefined);
     }
     if (fault === 'delayRequest') {
       await sleep(getRandom() * MAX_DELAY_MS);
     }
-    const upstreamReply = await forward(request, body);
+    const upstreamReply = await sendUpstreamRequest(request, body);
     if (fault === 'delayResponse') {
       await sleep(getRandom() * MAX_DELAY_MS);
     }
@@ -84,7 +87,7 @@ export async function startFaultProxy(
   }
 
   const server = createServer((request, response) => {
-    relay(request, response).catch(() => response.destroy());
+    handleRequest(request, response).catch(() => response.destroy());
   });
   server.on('connection', socket => {
     sockets.add(socket.on('close', () => sockets.delete(socket)));

@@ -125,11 +125,11 @@ export function selectLabeledPoints<Candidate extends Point & Reading>(
 ): Candidate[] {
   const labeledPoints: Candidate[] = [];
   for (const point of points.filter(({ isUnusual }) => isUnusual).reverse()) {
-    const isCrowded = labeledPoints.some(
+    const overlapsLabel = labeledPoints.some(
       ({ x, vitalName }) =>
         vitalName === point.vitalName && x - point.x < minimumGap,
     );
-    if (!isCrowded) {
+    if (!overlapsLabel) {
       labeledPoints.push(point);
     }
   }

@@ -67,16 +67,16 @@ func (c *Converter) Convert(ctx context.Context, file *io.SectionReader) (Conver
 	}
 	defer c.memory.Release(weight)
 
-	decoded, _, err := image.Decode(rewind(file))
+	decoded, _, err := image.Decode(newReaderFromStart(file))
 	if err != nil {
 		return Converted{}, errUnsupported
 	}
-	full := redraw(draw.ApproxBiLinear, decoded, fullEdgePixels, header.orientation)
+	full := transformImage(draw.ApproxBiLinear, decoded, fullEdgePixels, header.orientation)
 	converted := Converted{Width: full.Rect.Dx(), Height: full.Rect.Dy()}
 	if converted.Full, err = encodeJPEG(full); err != nil {
 		return Converted{}, err
 	}
-	converted.Thumbnail, err = encodeJPEG(redraw(draw.BiLinear, full, thumbnailEdgePixels, orientationUpright))
+	converted.Thumbnail, err = encodeJPEG(transformImage(draw.BiLinear, full, thumbnailEdgePixels, orientationUpright))
 	return converted, err
 }
 
@@ -90,7 +90,7 @@ func inspectFile(file *io.SectionReader) (imageHeader, error) {
 	if file.Size() > maxFileBytes {
 		return imageHeader{}, apperror.New(contract.ErrorCodePayloadTooLarge, "image has %d bytes; the maximum is %d", file.Size(), maxFileBytes)
 	}
-	config, format, err := image.DecodeConfig(rewind(file))
+	config, format, err := image.DecodeConfig(newReaderFromStart(file))
 	if err != nil || config.Width == 0 || config.Height == 0 {
 		return imageHeader{}, errUnsupported
 	}
@@ -99,7 +99,7 @@ func inspectFile(file *io.SectionReader) (imageHeader, error) {
 	pixelBytes := float64(rgbaPixelBytes)
 	switch {
 	case format == "jpeg":
-		segments := readJPEGSegments(rewind(file))
+		segments := readJPEGSegments(newReaderFromStart(file))
 		header.orientation, pixelBytes = parseOrientation(segments.exif), segments.estimatePixelBytes()
 	case format != "png":
 		return imageHeader{}, errUnsupported
@@ -114,9 +114,9 @@ func inspectFile(file *io.SectionReader) (imageHeader, error) {
 	return header, nil
 }
 
-// redraw returns source upright, on white and at most edgePixels long. It uses Transform because
-// Scale allocates 32 bytes for each intermediate pixel.
-func redraw(interpolator draw.Interpolator, source image.Image, edgePixels int, turn orientation) *image.RGBA {
+// transformImage returns source upright, on white and at most edgePixels long. It uses Transform
+// because Scale allocates 32 bytes for each intermediate pixel.
+func transformImage(interpolator draw.Interpolator, source image.Image, edgePixels int, turn orientation) *image.RGBA {
 	sourceSize := source.Bounds().Size()
 	size := fitWithin(turn.getUprightSize(sourceSize), edgePixels)
 	target := image.NewRGBA(image.Rectangle{Max: size})
@@ -141,6 +141,6 @@ func encodeJPEG(source image.Image) ([]byte, error) {
 	return encoded.Bytes(), nil
 }
 
-func rewind(file *io.SectionReader) io.Reader {
+func newReaderFromStart(file *io.SectionReader) io.Reader {
 	return io.NewSectionReader(file, 0, file.Size())
 }

@@ -26,7 +26,7 @@ import { formatInteger } from '../../../i18n/formatters';
 import { usePatientSearch } from '../../../queries/patients';
 import { NoPatients } from './NoPatients';
 import { PatientRow } from './PatientRow';
-import { useSteadySearch } from './useSteadySearch';
+import { useSearchWithPreviousResults } from './useSearchWithPreviousResults';
 
 const FILTERS = ['assigned', 'all'] as const;
 const NO_PATIENTS: Patient[] = [];
@@ -58,7 +58,7 @@ export function PatientSearchView({
   };
   const filter = chosenFilter ?? (counts.assigned === 0 ? 'all' : 'assigned');
   const assignedOnly = filter === 'assigned';
-  const search = useSteadySearch(query, assignedOnly);
+  const search = useSearchWithPreviousResults(query, assignedOnly);
   // Rows render behind the keystroke or tap that changed them.
   const patients = useDeferredValue(search.data, NO_PATIENTS);
 
