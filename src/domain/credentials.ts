@@ -1,5 +1,6 @@
 import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import { LIMITS } from '../api/constraints.generated';
+import { normalizeText } from './text';
 
 export const VERIFICATION_CODE_LENGTH = 6;
 export const INVITATION_CODE_LENGTH = 10;
@@ -12,8 +13,13 @@ const COMPLETE_CODE_PATTERN = new RegExp(`\\d{${VERIFICATION_CODE_LENGTH}}`);
 /** Spaces, and the dashes that a Japanese keyboard produces. */
 const SEPARATOR_PATTERN = /[\s\-‐−ー]/g;
 
+/** Converts what a Japanese keyboard types for `-` and `.`. The server does too; see testdata/email-cases.json. */
 export function normalizeEmail(text: string): string {
-  return text.normalize('NFKC').trim().toLowerCase();
+  return normalizeText(text)
+    .replace(/[ー−‐]/g, '-')
+    .replace(/。/g, '.')
+    .trim()
+    .toLowerCase();
 }
 
 export function isValidEmail(text: string): boolean {
@@ -34,5 +40,5 @@ export function parseVerificationCode(text: string): string {
 }
 
 export function normalizeInvitationCode(text: string): string {
-  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
+  return normalizeText(text).replace(SEPARATOR_PATTERN, '').toUpperCase();
 }

@@ -87,3 +87,9 @@ describe('parseDateInput over generated input', () => {
     fc.assert(property, parameters);
   });
 });
+
+test('parseDateInput ignores invisible characters', () => {
+  const actual = parseDateInput('\u202A昭和17年\u200B4月2日\u202C\uFFFC');
+
+  expect(actual).toEqual({ date: '1942-04-02' });
+});

@@ -76,6 +76,7 @@ test('mergeFields keeps the stored value of a field that is not named', () => {
 
 test.each([
   ['高橋和子', '1944-06-01', true],
+  ['髙橋\uFFFC 和子', '1944-06-01', true],
   ['髙橋 和子', '1944-06-02', false],
   ['髙橋 和', '1944-06-01', false],
 ])('hasSameIdentity with %s born %s is %s', (name, birthDate, expected) => {

@@ -1,6 +1,5 @@
 /** The server applies the same rules; testdata/phone-cases.json holds both to one behavior. */
 import {
-  findPhoneNumbersInText,
   parsePhoneNumberFromString,
   type MetadataJson,
 } from 'libphonenumber-js/core';
@@ -10,6 +9,14 @@ import { normalizeTypedNumbers } from './typedNumbers';
 const METADATA = japanMetadata as MetadataJson;
 /** libphonenumber alone would also accept letters, an extension and a missing leading 0. */
 const SYNTAX_PATTERN = /^\(?(0|\+81)[\d\s().-]+$/;
+/**
+ * 0 or +81 and three groups of digits, which are not part of a longer number. libphonenumber's own
+ * text search joins adjacent digits to a number, or reads them as its extension.
+ */
+const CANDIDATE_PATTERN =
+  /(?<!\d-?)(\+81[ -]?\(?0?\)?|0)[1-9]\d{0,3}[ ().-]*\d{1,4}[ ().-]*\d{3,4}(?!-?\d)/g;
+/** List markers such as ① and ❶. NFKC converts some of them to digits. */
+const ENCLOSED_NUMBER_PATTERN = /[\u2460-\u24FF\u2776-\u2793]/g;
 
 /** Returns the national format with hyphens, or null unless `text` is one Japanese number. */
 export function parsePhoneNumber(text: string): string | null {
@@ -27,8 +34,13 @@ export function parsePhoneNumber(text: string): string | null {
 
 /** Returns the distinct Japanese numbers in free text, in the national format. */
 export function findPhoneNumbers(text: string): string[] {
-  // libphonenumber skips a number that touches a Latin letter, as in TEL03-1234-5678.
-  const digitText = normalizeTypedNumbers(text).replace(/[a-z]/gi, ',');
-  const matches = findPhoneNumbersInText(digitText, 'JP', METADATA);
-  return [...new Set(matches.map(match => match.number.formatNational()))];
+  const normalizedText = normalizeTypedNumbers(
+    text.replace(ENCLOSED_NUMBER_PATTERN, '\n'),
+  );
+  const candidates = normalizedText.match(CANDIDATE_PATTERN) ?? [];
+  return [
+    ...new Set(
+      candidates.flatMap(candidate => parsePhoneNumber(candidate) ?? []),
+    ),
+  ];
 }

@@ -5,8 +5,6 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
-
 	"yubisaki/server/internal/text"
 )
 
@@ -16,7 +14,7 @@ var punctuationReplacer = strings.NewReplacer("ー", "-", "−", "-", "‐", "-"
 // NormalizeAddress returns input trimmed, in half width and in lower case, and whether that is a
 // bare ASCII address with a dotted domain.
 func NormalizeAddress(input string) (address string, isValid bool) {
-	address = strings.ToLower(punctuationReplacer.Replace(norm.NFKC.String(text.Trim(input))))
+	address = strings.ToLower(punctuationReplacer.Replace(text.Normalize(input)))
 	parsed, err := netmail.ParseAddress(address)
 	if err != nil || parsed.Address != address {
 		return address, false

@@ -77,6 +77,37 @@ func TestCreatePatientMatchesSharedPhoneCases(t *testing.T) {
 	}
 }
 
+func TestCreatePatientMatchesSharedKanaCases(t *testing.T) {
+	t.Parallel()
+	type kanaCase struct {
+		Input    string
+		Expected bool
+	}
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	for _, testCase := range apitest.LoadSharedCases[kanaCase](t, "kana-cases.json") {
+		t.Run(testCase.Input, func(t *testing.T) {
+			response := admin.Post(t, "/patients", apitest.NewPatientInput(func(input *contract.PatientInput) { input.Kana = testCase.Input }))
+
+			if testCase.Expected {
+				apitest.RequireStatus(t, response, http.StatusCreated)
+			} else {
+				apitest.RequireFieldError(t, response, "kana", contract.FieldErrorCodeInvalidKana)
+			}
+		})
+	}
+}
+
+func TestCreatePatientRemovesInvisibleCharactersFromIdentity(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+
+	actual := admin.CreatePatient(t, withNumber("A\u200B-1"), func(input *contract.PatientInput) {
+		input.Name, input.Kana = "山田\uFFFC 花子", "やまだ\u202C はなこ"
+	})
+
+	require.Equal(t, []string{"山田 花子", "やまだ はなこ", "A-1"}, []string{actual.Name, actual.Kana, actual.PatientNo})
+}
+
 func TestCreatePatientRejectsInvalidField(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)

@@ -5,7 +5,6 @@ import (
 	"regexp"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/calendar"
@@ -30,8 +29,8 @@ func applyInput(scope *operation.Scope, stored patientRow, input contract.Patien
 	validateInstructions(input, fieldErrors)
 
 	next := stored
-	next.Name = text.Trim(input.Name)
-	next.Kana = text.Trim(input.Kana)
+	next.Name = text.Clean(input.Name)
+	next.Kana = text.Clean(input.Kana)
 	next.BirthDate = input.BirthDate.Time
 	next.Sex = input.Sex
 	next.Address = trimOptional(input.Address)
@@ -49,13 +48,13 @@ func applyInput(scope *operation.Scope, stored patientRow, input contract.Patien
 	next.DoctorPhone = parsePhoneField("doctorPhone", input.DoctorPhone, fieldErrors)
 
 	// These keep their stored values when omitted.
-	next.PatientNo = cmp.Or(norm.NFKC.String(trimOptional(input.PatientNo)), stored.PatientNo)
+	next.PatientNo = cmp.Or(text.Normalize(optional.GetOr(input.PatientNo, "")), stored.PatientNo)
 	next.Status = optional.GetOr(input.Status, stored.Status)
 	next.SpecialInstructions.Data = optional.GetOr(input.SpecialInstructions, stored.SpecialInstructions.Data)
 	next.BillingFlags.Data = optional.GetOr(input.BillingFlags, stored.BillingFlags.Data)
 	next.AssignedStaffIDs = optional.GetOr[[]uuid.UUID](input.AssignedStaffIds, stored.AssignedStaffIDs)
 
-	next.SortKey = normalizeSearchText(next.Kana)
+	next.SortKey = buildSortKey(next.Kana)
 	next.SearchKey = buildSearchKey(next.Name, next.Kana, next.PatientNo)
 	if len(next.SortKey)+len(next.SearchKey) > maxKeyBytes {
 		fieldErrors.Add("name", contract.FieldErrorCodeTooLong)
@@ -87,7 +86,7 @@ func validateIdentity(scope *operation.Scope, input contract.PatientInput, field
 	if text.IsBlank(input.Kana) {
 		fieldErrors.Add("kana", contract.FieldErrorCodeRequired)
 	}
-	if !kanaPattern.MatchString(norm.NFKC.String(text.Trim(input.Kana))) {
+	if !kanaPattern.MatchString(text.Normalize(input.Kana)) {
 		fieldErrors.Add("kana", contract.FieldErrorCodeInvalidKana)
 	}
 	if input.BirthDate.After(calendar.GetDate(scope.Now).Time) {

@@ -2,10 +2,10 @@ package patient
 
 import (
 	"regexp"
-	"strings"
 
 	"github.com/nyaruka/phonenumbers"
-	"golang.org/x/text/unicode/norm"
+
+	"yubisaki/server/internal/text"
 )
 
 const phoneRegion = "JP"
@@ -19,7 +19,7 @@ var (
 
 // formatPhone returns input in national format with hyphens, and whether it is a Japanese number.
 func formatPhone(input string) (string, bool) {
-	digits := phoneSeparatorPattern.ReplaceAllString(strings.TrimSpace(norm.NFKC.String(input)), "")
+	digits := phoneSeparatorPattern.ReplaceAllString(text.Normalize(input), "")
 	if !phoneDigitsPattern.MatchString(digits) {
 		return "", false
 	}

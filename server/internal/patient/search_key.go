@@ -7,7 +7,7 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
+	"yubisaki/server/internal/text"
 )
 
 //go:embed name_variants.json
@@ -28,13 +28,27 @@ func mustParseNameVariants(data []byte) map[rune]rune {
 	return variants
 }
 
-// normalizeSearchText removes the differences that a search ignores: width, case, kana script,
-// kanji variants, variation selectors and whitespace.
-func normalizeSearchText(text string) string {
-	return strings.Map(foldSearchRune, strings.ToLower(norm.NFKC.String(text)))
+// spellingReplacer unifies spellings that a search treats as equal. Bank and insurer records write
+// small kana in full size, ぢ and づ sound like じ and ず, and a Japanese keyboard types ー for a hyphen.
+var spellingReplacer = strings.NewReplacer(
+	"ぁ", "あ", "ぃ", "い", "ぅ", "う", "ぇ", "え", "ぉ", "お",
+	"っ", "つ", "ゃ", "や", "ゅ", "ゆ", "ょ", "よ", "ゎ", "わ", "ゕ", "か", "ゖ", "け",
+	"ぢ", "じ", "づ", "ず",
+	"\u2010", "-", "\u2012", "-", "\u2013", "-", "\u2014", "-", "\u2015", "-", "\u2212", "-", "ー", "-",
+)
+
+// buildSortKey removes the differences that kana order ignores: width, case, kana script, kanji
+// variants, variation selectors, whitespace and invisible characters.
+func buildSortKey(value string) string {
+	return strings.Map(foldRune, strings.ToLower(text.Normalize(value)))
 }
 
-func foldSearchRune(character rune) rune {
+// normalizeSearchText also unifies spellings, so its result does not sort in kana order.
+func normalizeSearchText(value string) string {
+	return spellingReplacer.Replace(buildSortKey(value))
+}
+
+func foldRune(character rune) rune {
 	if unicode.IsSpace(character) || unicode.Is(unicode.Variation_Selector, character) {
 		return -1
 	}

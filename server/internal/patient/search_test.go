@@ -70,6 +70,19 @@ func TestListPatientsPagesInKanaOrder(t *testing.T) {
 	require.Nil(t, second.NextCursor)
 }
 
+func TestKanaOrderIgnoresSearchSpellings(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	expected := []string{"つじ", "つちや", "ツヅキ", "つのだ"}
+	for _, kana := range slices.Backward(expected) {
+		admin.CreatePatient(t, func(input *contract.PatientInput) { input.Kana = kana })
+	}
+
+	actual := collection.Map(listPatients(t, admin, "").Items, func(patient contract.Patient) string { return patient.Kana })
+
+	require.Equal(t, expected, actual)
+}
+
 func TestListPatientsCountsBeyondFirstPage(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)

@@ -5,7 +5,7 @@ import {
   type PatientFields,
 } from '../../../domain/patientEdit';
 import { parsePhoneNumber } from '../../../domain/phone';
-import { isBlank } from '../../../domain/text';
+import { removeInvisibleCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
 type DateFieldName = 'birthDate' | 'instructionStart' | 'instructionEnd';
@@ -52,7 +52,7 @@ export function toFormValues(fields: PatientFields): PatientFormValues {
 }
 
 function cleanText(text: string): string {
-  return isBlank(text) ? '' : text.trim();
+  return removeInvisibleCharacters(text).trim();
 }
 
 /** `values` must have passed the form's validation. */
