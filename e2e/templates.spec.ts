@@ -75,7 +75,7 @@ test('the starter set is added once after a lost response', async ({
   expect(actual.map(({ name }) => name)).toEqual(STARTER_NAMES);
 });
 
-test('a new template with choices previews its sentence and is saved', async ({
+test('a new template with choices previews each sentence and is saved', async ({
   station,
   listPage: page,
 }) => {
@@ -83,8 +83,9 @@ test('a new template with choices previews its sentence and is saved', async ({
 
   await getField(page, '名前').fill('皮膚');
   await getField(page, '項目名').fill('皮膚の状態');
-  await getField(page, '選択肢').fill('発赤、創傷');
+  await getField(page, '選択肢').fill('発赤、創傷\n');
   await expect(page.getByText('皮膚の状態：発赤。')).toBeVisible();
+  await expect(page.getByText('皮膚の状態：創傷。')).toBeVisible();
   await saveTemplate(page);
 
   await expect(getButton(page, /^皮膚.*1項目/)).toBeVisible();
@@ -92,6 +93,24 @@ test('a new template with choices previews its sentence and is saved', async ({
   expect(actual.items).toEqual([
     { label: '皮膚の状態', text: '', choices: ['発赤', '創傷'] },
   ]);
+});
+
+test('adding a choice keeps the stored choices', async ({
+  station,
+  listPage: page,
+}) => {
+  const choices = ['あり、効果なし', 'なし'];
+  await station.admin.api.POST('/templates', {
+    body: { name: '服薬', items: [{ label: '頓服', text: '', choices }] },
+  });
+  await getButton(page, /^服薬/).click();
+  await getButton(page, /^頓服 /).click();
+
+  await getField(page, '選択肢').fill('あり、効果なし\nなし、不明');
+  await saveTemplate(page);
+
+  const [{ items }] = await listTemplates(station);
+  expect(items[0].choices).toEqual([...choices, '不明']);
 });
 
 test('an item without a label is marked and keeps its text', async ({

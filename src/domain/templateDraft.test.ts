@@ -10,13 +10,22 @@ import {
 } from './templateDraft';
 
 function createDraft(overrides: Partial<ItemDraft>): ItemDraft {
-  return { key: 0, label: '皮膚の状態', text: '', choices: '', ...overrides };
+  return {
+    key: 0,
+    label: '皮膚の状態',
+    text: '',
+    choices: '',
+    storedChoices: [],
+    ...overrides,
+  };
 }
 
 test.each([
-  ['異常なし、発赤，創傷', ['異常なし', '発赤', '創傷']],
-  ['intact, redness,', ['intact', 'redness']],
-  ['なし\n\nあり、効果なし\n', ['なし', 'あり、効果なし']],
+  ['異常なし、発赤､創傷', ['異常なし', '発赤', '創傷']],
+  ['異常なし、発赤、創傷\n', ['異常なし', '発赤', '創傷']],
+  ['なし\r\n\r\n発赤、創傷、', ['なし', '発赤', '創傷']],
+  ['500mL、1,000mL', ['500mL', '1,000mL']],
+  ['intact\nred, not broken', ['intact', 'red, not broken']],
   ['発赤、　発赤', ['発赤']],
   ['　', []],
 ])('parseChoices(%j) is %j', (text, expected) => {
@@ -30,6 +39,23 @@ test.each([
 ])('an unedited draft of $label converts back to its item', expected => {
   expect(toTemplateItem(toItemDraft(expected, 0))).toEqual(expected);
 });
+
+test.each([
+  [['発赤', '創傷'], '、乾燥', ['発赤', '創傷', '乾燥']],
+  [['あり、効果なし'], '\nなし、不明', ['あり、効果なし', 'なし', '不明']],
+])(
+  'the stored choices %j followed by %j are %j',
+  (choices, suffix, expected) => {
+    const draft = toItemDraft({ label: '観察', text: '', choices }, 0);
+
+    const actual = toTemplateItem({
+      ...draft,
+      choices: draft.choices + suffix,
+    });
+
+    expect(actual.choices).toEqual(expected);
+  },
+);
 
 test('appendItemDraft uses a key that no item has', () => {
   const drafts = [createDraft({ key: 2 }), createDraft({ key: 0 })];
@@ -59,7 +85,10 @@ test('an empty item is valid', () => {
 });
 
 test.each([
-  ['tooManyChoices', Array.from({ length: 21 }, (_, index) => index).join()],
+  [
+    'tooManyChoices',
+    Array.from({ length: 21 }, (_, index) => index).join('、'),
+  ],
   ['choiceTooLong', 'あ'.repeat(101)],
 ])('validateItemDraft reports %s', (expected, choices) => {
   const actual = validateItemDraft(createDraft({ choices }));

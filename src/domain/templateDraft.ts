@@ -9,6 +9,8 @@ export interface ItemDraft {
   label: string;
   text: string;
   choices: string;
+  /** The choices that the item had when the editor opened. */
+  storedChoices: string[];
 }
 
 export type ItemDraftField = 'label' | 'text' | 'choices';
@@ -17,39 +19,48 @@ export type ItemDraftError =
   | { kind: 'required' }
   | { kind: 'tooLong' | 'tooManyChoices' | 'choiceTooLong'; limit: number };
 
-const COMMA_PATTERN = /[、､，,]/;
+/** Only the Japanese comma: the others occur inside a choice such as 1,000mL. */
+const SEPARATOR_PATTERN = /[、､]/;
 
-/** Splits at line breaks, or at commas when there is no line break, so that a choice can hold a comma. */
-export function parseChoices(text: string): string[] {
+/** Splits at every line break and 、. A line that equals one of `storedChoices` stays whole. */
+export function parseChoices(
+  text: string,
+  storedChoices: string[] = [],
+): string[] {
   const choices = text
-    .split(text.includes('\n') ? '\n' : COMMA_PATTERN)
+    .split('\n')
+    .flatMap(line =>
+      storedChoices.includes(line) ? line : line.split(SEPARATOR_PATTERN),
+    )
     .filter(choice => !isBlank(choice))
     .map(choice => choice.trim());
   return [...new Set(choices)];
 }
 
-function formatChoices(choices: string[]): string {
-  // The final line break keeps a single choice that holds a comma whole.
-  return choices.some(choice => COMMA_PATTERN.test(choice))
-    ? `${choices.join('\n')}\n`
-    : choices.join('\n');
-}
-
 export function toItemDraft(item: TemplateItem, key: number): ItemDraft {
   const { label, text, choices = [] } = item;
-  return { key, label, text, choices: formatChoices(choices) };
+  return {
+    key,
+    label,
+    text,
+    choices: choices.join('\n'),
+    storedChoices: choices,
+  };
 }
 
 export function toTemplateItem(draft: ItemDraft): TemplateItem {
   const label = draft.label.trim();
   const text = isBlank(draft.text) ? '' : draft.text.trim();
-  const choices = parseChoices(draft.choices);
+  const choices = parseChoices(draft.choices, draft.storedChoices);
   return choices.length > 0 ? { label, text, choices } : { label, text };
 }
 
 export function appendItemDraft(drafts: ItemDraft[]): ItemDraft[] {
   const key = Math.max(-1, ...drafts.map(draft => draft.key)) + 1;
-  return [...drafts, { key, label: '', text: '', choices: '' }];
+  return [
+    ...drafts,
+    { key, label: '', text: '', choices: '', storedChoices: [] },
+  ];
 }
 
 /** Returns `drafts` with the item at `index` moved by `offset` positions. */

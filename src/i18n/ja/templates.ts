@@ -34,6 +34,7 @@ export const templates = {
     tooManyChoices: '選択肢は{{limit}}個までです',
     choiceTooLong: '選択肢は1つ{{limit}}文字以内で入力してください',
     preview: '記録にはこう入ります',
+    choicesPreview: '記録にはこう入ります（選択肢{{value}}個）',
     moveUp: '{{label}}を上へ',
     moveDown: '{{label}}を下へ',
     remove: 'この項目を削除',

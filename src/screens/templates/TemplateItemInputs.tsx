@@ -11,7 +11,7 @@ import {
   type ItemDraft,
   type ItemDraftError,
 } from '../../domain/templateDraft';
-import { getItemText } from '../../domain/templateText';
+import { listItemTexts } from '../../domain/templateText';
 import { formatInteger } from '../../i18n/formatters';
 import { colors, radii, sizes, spacing } from '../../theme';
 
@@ -29,7 +29,7 @@ interface Props {
   onChange(draft: ItemDraft): void;
 }
 
-/** An item's fields, and the sentence that selecting it writes to a record. */
+/** An item's fields, and each sentence that selecting it can write to a record. */
 export function TemplateItemInputs({
   draft,
   showsErrors,
@@ -76,9 +76,15 @@ export function TemplateItemInputs({
       {!isEmptyItemDraft(draft) && (
         <View style={styles.preview}>
           <Typography variant="caption" color="primaryDark">
-            {t('templates.item.preview')}
+            {item.choices
+              ? t('templates.item.choicesPreview', {
+                  value: item.choices.length,
+                })
+              : t('templates.item.preview')}
           </Typography>
-          <Typography>{getItemText(item, item.choices?.[0])}</Typography>
+          {listItemTexts(item).map((text, index) => (
+            <Typography key={index}>{text}</Typography>
+          ))}
         </View>
       )}
     </>
@@ -88,7 +94,7 @@ export function TemplateItemInputs({
 const styles = StyleSheet.create({
   shortInput: { minHeight: sizes.control },
   preview: {
-    gap: spacing.xxs,
+    gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.primaryTint,
