@@ -211,12 +211,8 @@ test('an offline save says so, and the kept input saves later', async ({
   await expect(page.getByRole('heading', { name: '山田 花子' })).toBeVisible();
 });
 
-test('saving again after a lost response creates one patient', async ({
-  station,
-  openDevice,
-}) => {
-  const { page } = await openDevice(station.admin);
-  await startNewPatient(page);
+/** Saves the new patient, and drops the server's response. */
+async function saveWithLostResponse(page: Page) {
   await page.route(
     '**/api/patients',
     async route => {
@@ -227,11 +223,82 @@ test('saving again after a lost response creates one patient', async ({
   );
   await pressButton(page, '保存する');
   await expect(page.getByRole('alert')).toContainText('保存できませんでした');
+}
 
-  await getField(page, 'アレルギー').fill('卵');
+for (const [label, text, expected] of [
+  ['アレルギー', '卵', { allergies: '卵' }],
+  ['氏名', '山田 華子', { name: '山田 華子' }],
+  ['生年月日', '1942/4/3', { birthDate: '1942-04-03' }],
+] as const) {
+  test(`correcting ${label} after a lost response saves one patient`, async ({
+    station,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(station.admin);
+    await startNewPatient(page);
+    await saveWithLostResponse(page);
+
+    await getField(page, label).fill(text);
+    await pressButton(page, '保存する');
+
+    await expect
+      .poll(() => listStoredPatients(station))
+      .toMatchObject([{ ...expected, patientNo: '0001' }]);
+  });
+}
+
+test('a typed patient number does not conflict with itself after a lost response', async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+  await startNewPatient(page);
+  await getField(page, '利用者番号').fill('0042');
+  await saveWithLostResponse(page);
+
+  await getField(page, '氏名').fill('山田 華子');
   await pressButton(page, '保存する');
 
   await expect
     .poll(() => listStoredPatients(station))
-    .toMatchObject([{ allergies: '卵' }]);
+    .toMatchObject([{ name: '山田 華子', patientNo: '0042' }]);
+});
+
+test('a new patient is not its own duplicate after a lost response', async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+  await startNewPatient(page);
+  await saveWithLostResponse(page);
+
+  await station.createPatient({ name: '山田花子', patientNo: '0042' });
+
+  await expect(page.getByText(/氏名と生年月日が同じ/)).toHaveText(
+    '氏名と生年月日が同じ利用者がいます（山田花子 No. 0042）',
+  );
+});
+
+test('dictated and pasted text is stored without its invisible characters', async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+  await startNewPatient(page, '昭和17年4月2日\uFFFC');
+  await getField(page, 'ふりがな').fill('やまだ\uFFFC はなこ');
+  await getField(page, '主傷病名').fill('脳梗塞\uFFFC後遺症');
+  await getField(page, '電話番号').fill('\u202A090-1234-5678\u202C');
+
+  await pressButton(page, '保存する');
+
+  await expect
+    .poll(() => listStoredPatients(station))
+    .toMatchObject([
+      {
+        kana: 'やまだ はなこ',
+        birthDate: '1942-04-02',
+        diagnosis: '脳梗塞後遺症',
+        phone: '090-1234-5678',
+      },
+    ]);
 });

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import type { Patient, PatientInput } from '../../src/api/schema.generated';
 import { getTokyoDate } from '../../src/domain/calendar';
-import { matchesPatient, toSearchKey } from '../../src/domain/search';
+import { matchesPatient } from '../../src/domain/search';
 import { isBlank } from '../../src/domain/text';
 import {
   getResource,
@@ -51,9 +51,7 @@ export function createPatientRoutes(store: Store): Hono {
               (patient.instructionEnd !== null &&
                 patient.instructionEnd <= instructionEndsBy)),
         )
-        .sort((first, second) =>
-          toSearchKey(first.kana).localeCompare(toSearchKey(second.kana)),
-        );
+        .sort((first, second) => first.kana.localeCompare(second.kana, 'ja'));
       return context.json({
         items: items.map(addNextVisit),
         totalCount: items.length,
@@ -61,6 +59,9 @@ export function createPatientRoutes(store: Store): Hono {
     })
     .post('/patients', async context => {
       const input = validatePatient(await context.req.json());
+      rejectFieldErrors({
+        id: store.patients.has(input.id ?? '') && 'duplicate',
+      });
       const patient = insertResource(store.patients, {
         agencyId: store.profile.agencyId,
         sex: null,

@@ -1,6 +1,7 @@
 import { FORM_ERROR, type SubmissionErrors } from 'final-form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { UnreachableError } from '../../api/errors';
 import type { Patient } from '../../api/schema.generated';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -38,6 +39,7 @@ interface PatientFormProps extends Pick<
 function PatientForm({ navigation, patient }: PatientFormProps): ReactElement {
   const { t } = useTranslation();
   const [original] = useState(patient);
+  const [patientId] = useState(() => original?.id ?? createUuid());
   const [savedPatient, setSavedPatient] = useState<Patient>();
   const [duplicatePrompt, confirmDuplicates] = usePrompt<Patient[], boolean>();
   const [conflictPrompt, resolveConflict] = usePrompt<
@@ -45,7 +47,7 @@ function PatientForm({ navigation, patient }: PatientFormProps): ReactElement {
     PatientFieldName[] | null
   >();
   const [cancellationPrompt, offerCancellation] = usePrompt<Patient, void>();
-  const submitPatient = usePatientSubmission(original, {
+  const submitPatient = usePatientSubmission(patientId, original, {
     confirmDuplicates,
     resolveConflict,
   });
@@ -98,7 +100,7 @@ function PatientForm({ navigation, patient }: PatientFormProps): ReactElement {
         onSubmit={submitValues}
         onSubmitted={() => savedPatient && finishEditing(savedPatient)}
       >
-        <PatientFormSections patient={original} />
+        <PatientFormSections patientId={patientId} patient={original} />
       </FormScreen>
       {duplicatePrompt && <DuplicateSheet prompt={duplicatePrompt} />}
       {conflictPrompt && <FieldConflictSheet prompt={conflictPrompt} />}

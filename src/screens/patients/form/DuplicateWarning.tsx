@@ -24,7 +24,7 @@ function describeDuplicates(patients: Patient[]): string {
 export function DuplicateWarning({
   patientId,
 }: {
-  patientId: string | undefined;
+  patientId: string;
 }): ReactElement | null {
   const name = useField<string>('name', VALUE_ONLY).input.value;
   const birthDate = useField<string>('birthDate', VALUE_ONLY).input.value;

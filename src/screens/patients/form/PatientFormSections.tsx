@@ -31,8 +31,10 @@ function Section({
 
 /** `patient` is undefined for a new patient. */
 export function PatientFormSections({
+  patientId,
   patient,
 }: {
+  patientId: string;
   patient: Patient | undefined;
 }): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +58,7 @@ export function PatientFormSections({
             date > today ? describeFieldError('future_date') : undefined
           }
         />
-        <DuplicateWarning patientId={patient?.id} />
+        <DuplicateWarning patientId={patientId} />
         <FormChipField
           name="sex"
           label={t('patients.field.sex')}

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { ApiError } from '../../../api/errors';
+import { getData } from '../../../api/responses';
 import type { Patient } from '../../../api/schema.generated';
 import {
   hasSameIdentity,
@@ -15,23 +14,23 @@ import { useSavePatient } from '../../../queries/patients';
 import { useApi } from '../../../queries/session';
 import type { FieldConflict } from './FieldConflictSheet';
 
-interface Questions {
+interface PromptCallbacks {
   confirmDuplicates(duplicates: Patient[]): Promise<boolean>;
   /** Resolves to the fields that keep their stored value, or to null to stop. */
   resolveConflict(conflict: FieldConflict): Promise<PatientFieldName[] | null>;
 }
 
 /**
- * Returns a function that saves the form, and resolves to null when the user stops at a question.
+ * Returns a function that saves the form, and resolves to null when the user cancels a prompt.
  * `original` is the patient that the form started from, or undefined for a new one.
  */
 export function usePatientSubmission(
+  id: string,
   original: Patient | undefined,
-  { confirmDuplicates, resolveConflict }: Questions,
+  { confirmDuplicates, resolveConflict }: PromptCallbacks,
 ): (edited: PatientFields) => Promise<Patient | null> {
   const api = useApi();
   const { mutateAsync: savePatient } = useSavePatient();
-  const [id] = useState(() => original?.id ?? createUuid());
 
   /** On a stale version, applies only the user's own changes to the stored patient. */
   async function saveEdit(
@@ -60,6 +59,24 @@ export function usePatientSubmission(
     }
   }
 
+  /** `id` is a duplicate when an earlier save arrived and its response was lost; that patient is then updated. */
+  async function createPatient(edited: PatientFields): Promise<Patient | null> {
+    try {
+      return await savePatient({ ...edited, id });
+    } catch (error) {
+      if (!(
+        error instanceof ApiError && error.body.fieldErrors?.id === 'duplicate'
+      )) {
+        throw error;
+      }
+      const stored = await getData(
+        api.GET('/patients/{id}', { params: { path: { id } } }),
+      );
+      const patientNo = edited.patientNo || stored.patientNo;
+      return saveEdit(stored, { ...edited, patientNo });
+    }
+  }
+
   return async edited => {
     if (original && hasSameIdentity(original, edited)) {
       return saveEdit(original, edited);
@@ -69,13 +86,6 @@ export function usePatientSubmission(
     if (duplicates.length > 0 && !(await confirmDuplicates(duplicates))) {
       return null;
     }
-    // A new patient matches itself when an earlier save arrived and its response was lost.
-    const base = original ?? matches.find(match => match.id === id);
-    return base
-      ? saveEdit(base, {
-          ...edited,
-          patientNo: edited.patientNo || base.patientNo,
-        })
-      : savePatient({ ...edited, id });
+    return original ? saveEdit(original, edited) : createPatient(edited);
   };
 }
