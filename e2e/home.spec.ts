@@ -208,3 +208,17 @@ test("a new agency's checklist follows its progress and ends with the first visi
 
   await expect(page.getByText('はじめの準備')).toBeHidden();
 });
+
+test("the checklist opens the agency's notifications without counting them as a step", async ({
+  station,
+  openDevice,
+}) => {
+  const { page } = await openDevice(station.admin);
+
+  await page.getByRole('button', { name: '届出を登録する' }).click();
+  await page.getByRole('checkbox', { name: '24時間対応体制' }).click();
+  await page.getByRole('button', { name: '保存する' }).click();
+
+  await expect(page.getByText('1件を登録済み')).toBeVisible();
+  await expect(page.getByText('1 / 4 完了')).toBeVisible();
+});

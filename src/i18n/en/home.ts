@@ -29,6 +29,11 @@ export const home: typeof source = {
     title: 'Getting started',
     progress: '{{doneCount}} of {{stepCount}} done',
     done: 'Done',
+    agencyFlags: {
+      title: 'Enter filed notifications (optional)',
+      hint: 'Their additions are then suggested in billing',
+      selected: '{{flagCount}} entered',
+    },
     staff: {
       title: 'Invite your staff',
       hint: 'They get an invitation code by email',

@@ -23,6 +23,11 @@ export const home = {
     title: 'はじめの準備',
     progress: '{{doneCount}} / {{stepCount}} 完了',
     done: '完了',
+    agencyFlags: {
+      title: '届出を登録する（任意）',
+      hint: '届出済みの加算が算定の候補に出ます',
+      selected: '{{flagCount}}件を登録済み',
+    },
     staff: { title: '職員を招待する', hint: 'メールで招待コードが届きます' },
     patients: {
       title: '利用者を登録する',

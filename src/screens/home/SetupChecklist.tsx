@@ -1,17 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { RowsCard } from '../../components/Card';
 import { Checkmark } from '../../components/CheckboxRow';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Typography } from '../../components/Typography';
+import { useProfile } from '../../queries/session';
 import {
   SETUP_STEPS,
   useSetupProgress,
   type SetupStep,
 } from '../../queries/setup';
+import { sizes } from '../../theme';
+
+/** Not counted as a step, because an agency may have filed no notification (届出). */
+function AgencyFlagsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const flagCount = useProfile().agency.billingFlags.length;
+  return (
+    <ListRow
+      title={t('home.setup.agencyFlags.title')}
+      subtitle={
+        flagCount > 0
+          ? t('home.setup.agencyFlags.selected', { flagCount })
+          : t('home.setup.agencyFlags.hint')
+      }
+      leading={<Icon source={Building} size={sizes.checkbox} />}
+      onPress={() => navigation.navigate('AgencyForm')}
+    />
+  );
+}
 
 /** Guides an admin until the agency has its first visit. */
 export function SetupChecklist({
@@ -46,6 +69,7 @@ export function SetupChecklist({
         }
       />
       <RowsCard>
+        <AgencyFlagsRow />
         {SETUP_STEPS.map(step => (
           <ListRow
             key={step}
