@@ -1,12 +1,14 @@
 import { getData } from '../dev/client/apiClient';
 import { addDays, createInstant } from '../src/domain/calendar';
+import { toDateInput } from '../src/domain/dateInput';
 import { expect, test } from './support/fixtures';
 import {
+  getField,
   getVisibleText,
   pressButton,
   pressButtonContaining,
 } from './support/locators';
-import { openPatient } from './support/patientActions';
+import { openPatient, renewInstruction } from './support/patientActions';
 import { submitPastRecord } from './support/recordData';
 import { getToday } from './support/time';
 
@@ -27,6 +29,86 @@ for (const [daysRemaining, expected] of [
     await expect(getVisibleText(page, expected)).toBeVisible();
   });
 }
+
+test('an early renewal shows the current period and the next one', async ({
+  station,
+  openDevice,
+}) => {
+  const start = addDays(getToday(), 6);
+  const patient = await station.createPatient();
+  await renewInstruction(station, patient, [
+    { start: '2020-01-01', end: addDays(start, -1) },
+    { start, end: addDays(start, 30) },
+  ]);
+  const { page } = await openDevice(station.nurse);
+
+  await openPatient(page, patient);
+
+  const body = page.locator('body');
+  await expect(body).toContainText('指示期間2020/1/1〜');
+  await expect(body).toContainText(`次の期間${toDateInput(start)}〜`);
+});
+
+test('a cleared instruction period is shown as an earlier one', async ({
+  station,
+  openDevice,
+}) => {
+  const patient = await station.createPatient({
+    instructionStart: '2020-01-01',
+    instructionEnd: '2020-06-30',
+  });
+  const { page } = await openDevice(station.nurse);
+  await openPatient(page, patient);
+  await pressButton(page, '編集');
+
+  await getField(page, '指示期間の開始日').clear();
+  await getField(page, '指示期間の終了日').clear();
+  await pressButton(page, '保存する');
+
+  await expect(page.locator('body')).toContainText(
+    '以前の期間2020/1/1〜2020/6/30',
+  );
+});
+
+test('instruction periods beyond the latest three are shown on request', async ({
+  station,
+  openDevice,
+}) => {
+  const patient = await station.createPatient();
+  await renewInstruction(
+    station,
+    patient,
+    [1, 2, 3, 4, 5].map(month => ({
+      start: `2020-0${month}-01`,
+      end: `2020-0${month}-28`,
+    })),
+  );
+  const { page } = await openDevice(station.nurse);
+  await openPatient(page, patient);
+
+  await pressButton(page, 'ほか1件を表示');
+
+  await expect(getVisibleText(page, '2020/1/1〜2020/1/28')).toBeVisible();
+});
+
+test('each number of a numbered emergency contact can be called', async ({
+  station,
+  openDevice,
+}) => {
+  const expected = ['090-1234-5678', '03-1234-5678'];
+  const patient = await station.createPatient({
+    emergencyContact: '①090-1234-5678 AM9時以降 ②03-1234-5678',
+  });
+  const { page } = await openDevice(station.nurse);
+  await openPatient(page, patient);
+
+  for (const phoneNumber of expected) {
+    await pressButton(page, `緊急連絡先 ${phoneNumber}に電話する`);
+  }
+
+  const actual = await page.evaluate(() => window.standIns.dialedNumbers);
+  expect(actual).toEqual(expected);
+});
 
 test('the patient, the doctor and the emergency contact can be called', async ({
   station,

@@ -2,7 +2,11 @@ import { listSeedPatients } from '../../dev/seed/patients';
 import { addDays, createInstant } from '../../src/domain/calendar';
 import type { PatientFieldName } from '../../src/domain/patientEdit';
 import { getField, pressButton } from '../support/locators';
-import { openPatient, openPatientList } from '../support/patientActions';
+import {
+  openPatient,
+  openPatientList,
+  renewInstruction,
+} from '../support/patientActions';
 import { submitPastRecord } from '../support/recordData';
 import { updatePatient } from '../support/serverWrites';
 import type { Station } from '../support/station';
@@ -132,6 +136,27 @@ defineScreenshots(
 
     await pressButton(page, t('patients.detail.newRecord'));
     await capture(page, 'patient-new-record');
+  },
+);
+
+defineScreenshots(
+  'instruction periods',
+  async ({ station, openDevice, capture, t }) => {
+    const patient = await createDetailedPatient(station);
+    await renewInstruction(
+      station,
+      patient,
+      [-140, -110, -80, -50, -20, 10].map(dayOffset => ({
+        start: addDays(getToday(), dayOffset),
+        end: addDays(getToday(), dayOffset + 29),
+      })),
+    );
+    const { page } = await openDevice(station.nurse);
+    await openPatient(page, patient, t);
+    await page
+      .getByText(t('patients.detail.basicInfo'))
+      .evaluate(title => title.scrollIntoView());
+    await capture(page, 'patient-instruction-periods');
   },
 );
 

@@ -1,6 +1,7 @@
 import {
   findSpecialInstructionError,
   getInstructionExpiry,
+  groupInstructionPeriods,
   isDateCoveredByInstruction,
 } from './instruction';
 
@@ -79,3 +80,34 @@ test.each([
     expect(actual).toBe(expected);
   },
 );
+
+describe('groupInstructionPeriods', () => {
+  const january = { start: '2027-01-01', end: '2027-01-31' };
+  const february = { start: '2027-02-01', end: '2027-02-28' };
+  const march = { start: '2027-03-01', end: '2027-03-31' };
+  const patient = {
+    instructionStart: march.start,
+    instructionEnd: march.end,
+    instructionHistory: [january, february],
+  };
+
+  test.each([
+    ['2027-01-31', january, [february, march], []],
+    ['2027-02-28', february, [march], [january]],
+    ['2027-03-01', march, [], [february, january]],
+    ['2027-04-01', march, [], [february, january]],
+  ])('on %s the current period is %j', (today, current, upcoming, earlier) => {
+    const actual = groupInstructionPeriods(patient, today);
+
+    expect(actual).toEqual({ current, upcoming, earlier });
+  });
+
+  test('lists a cleared period as earlier while it covers today', () => {
+    const actual = groupInstructionPeriods(
+      { ...patient, instructionStart: null, instructionEnd: null },
+      '2027-02-10',
+    );
+
+    expect(actual.earlier).toEqual([february, january]);
+  });
+});

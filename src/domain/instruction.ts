@@ -61,6 +61,39 @@ export function isDateCoveredByInstruction(
   );
 }
 
+export interface InstructionPeriods {
+  current: { start: string | null; end: string | null };
+  /** Renewals that start after `current`, oldest first. */
+  upcoming: InstructionPeriods['current'][];
+  /** Newest first. */
+  earlier: DatePeriod[];
+}
+
+/** `current` is the latest entered period, or the one that covers `today` until a renewal starts. */
+export function groupInstructionPeriods(
+  patient: Omit<Instructions, 'specialInstructions'>,
+  today: string,
+): InstructionPeriods {
+  const latest = {
+    start: patient.instructionStart,
+    end: patient.instructionEnd,
+  };
+  const history = [...patient.instructionHistory].sort((first, second) =>
+    second.start.localeCompare(first.start),
+  );
+  const isRenewalPending = latest.start !== null && latest.start > today;
+  const current = history.find(period => includesDate(period, today));
+  if (!isRenewalPending || !current) {
+    return { current: latest, upcoming: [], earlier: history };
+  }
+  const currentIndex = history.indexOf(current);
+  return {
+    current,
+    upcoming: [...history.slice(0, currentIndex).reverse(), latest],
+    earlier: history.slice(currentIndex + 1),
+  };
+}
+
 export function findSpecialInstructionError(
   period: DatePeriod,
 ): 'end_before_start' | 'period_too_long' | undefined {

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/oapi-codegen/runtime/types"
+
 	"yubisaki/server/internal/apperror"
 	"yubisaki/server/internal/contract"
 )
@@ -31,22 +33,41 @@ func validateInstructions(input contract.PatientInput, fieldErrors apperror.Fiel
 
 // buildInstructionHistory returns the earlier periods once input replaces the stored period.
 //
-// A renewal starts later and also changes the end date. Any other change corrects the stored period,
-// which is then not kept. Returning to an earlier period's start undoes a mistaken renewal.
+// A renewed or cleared period is kept, because it still covers its visits. Returning to an earlier
+// period's start undoes a mistaken renewal or clearing.
 func buildInstructionHistory(stored contract.Patient, input contract.PatientInput) []contract.DatePeriod {
 	start, end := input.InstructionStart, input.InstructionEnd
-	if start == nil {
-		return stored.InstructionHistory
-	}
 	history := slices.DeleteFunc(slices.Clone(stored.InstructionHistory), func(period contract.DatePeriod) bool {
-		return period.Start.Equal(start.Time)
+		return start != nil && period.Start.Equal(start.Time)
 	})
 	if stored.InstructionStart == nil || stored.InstructionEnd == nil {
 		return history
 	}
 	previous := contract.DatePeriod{Start: *stored.InstructionStart, End: *stored.InstructionEnd}
-	if start.After(previous.Start.Time) && (end == nil || !end.Equal(previous.End.Time)) {
+	isCleared := start == nil && end == nil
+	if isCleared || isRenewal(previous, start, end) {
 		return append(history, previous)
 	}
 	return history
+}
+
+// isRenewal reports whether start and end renew previous: the start is later and the end differs.
+// Any other change is a correction.
+func isRenewal(previous contract.DatePeriod, start, end *types.Date) bool {
+	if start == nil || !start.After(previous.Start.Time) {
+		return false
+	}
+	if end == nil {
+		return true
+	}
+	return !end.Equal(previous.End.Time) && !isYearCorrection(previous, contract.DatePeriod{Start: *start, End: *end})
+}
+
+// isYearCorrection reports whether next differs from previous only in its years and leaves a gap
+// after it. Without a gap, next renews a period of one year.
+func isYearCorrection(previous, next contract.DatePeriod) bool {
+	yearCount := next.Start.Year() - previous.Start.Year()
+	return next.Start.Equal(previous.Start.AddDate(yearCount, 0, 0)) &&
+		next.End.Equal(previous.End.AddDate(yearCount, 0, 0)) &&
+		next.Start.After(previous.End.AddDate(0, 0, 1))
 }

@@ -134,6 +134,9 @@ func TestInstructionHistory(t *testing.T) {
 		"ignores a corrected start":                {periods{newPeriod(t, "2026-09-11", "2027-02-28")}, periods{}},
 		"ignores a corrected end":                  {periods{newPeriod(t, "2026-09-01", "2027-01-31")}, periods{}},
 		"ignores a correction to earlier dates":    {periods{newPeriod(t, "2026-08-01", "2027-01-31")}, periods{}},
+		"ignores a corrected year":                 {periods{newPeriod(t, "2027-09-01", "2028-02-28")}, periods{}},
+		"keeps a period before a gap":              {periods{newPeriod(t, "2027-09-01", "2027-11-30")}, periods{original}},
+		"keeps a renewed one-year period":          {periods{newPeriod(t, "2026-09-01", "2027-08-31"), newPeriod(t, "2027-09-01", "2028-08-31")}, periods{newPeriod(t, "2026-09-01", "2027-08-31")}},
 		"forgets an undone renewal":                {periods{renewal, original}, periods{}},
 	}
 	for name, testCase := range testCases {
@@ -146,6 +149,28 @@ func TestInstructionHistory(t *testing.T) {
 			require.Equal(t, testCase.expected, actual.InstructionHistory)
 		})
 	}
+}
+
+func TestClearedInstructionIsKept(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	expected := newPeriod(t, "2026-09-01", "2027-02-28")
+	original := admin.CreatePatient(t, withInstruction(expected))
+
+	actual := updatePatient(t, admin, original)
+
+	require.Equal(t, []contract.DatePeriod{expected}, actual.InstructionHistory)
+}
+
+func TestReenteringClearedInstructionStartRemovesItFromHistory(t *testing.T) {
+	t.Parallel()
+	admin := apitest.StartServer(t).RegisterAgency(t)
+	period := newPeriod(t, "2026-09-01", "2027-02-28")
+	cleared := updatePatient(t, admin, admin.CreatePatient(t, withInstruction(period)))
+
+	actual := updatePatient(t, admin, cleared, func(input *contract.PatientInput) { input.InstructionStart = &period.Start })
+
+	require.Empty(t, actual.InstructionHistory)
 }
 
 func TestAnotherAgencyCannotUpdatePatient(t *testing.T) {

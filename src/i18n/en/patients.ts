@@ -68,6 +68,9 @@ export const patients: typeof source = {
   },
   instruction: {
     period: 'Instruction period',
+    upcomingPeriods: 'Next period',
+    earlierPeriods: 'Earlier periods',
+    morePeriods: 'Show {{total}} more',
     badgeRemaining: 'Instruction: {{days}} d left',
     badgeLastDay: 'Instruction ends today',
     badgeExpired: 'Instruction expired',

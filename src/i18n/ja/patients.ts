@@ -63,6 +63,9 @@ export const patients = {
   },
   instruction: {
     period: '指示期間',
+    upcomingPeriods: '次の期間',
+    earlierPeriods: '以前の期間',
+    morePeriods: 'ほか{{total}}件を表示',
     badgeRemaining: '指示書 残り{{days}}日',
     badgeLastDay: '指示書 本日まで',
     badgeExpired: '指示書 期限切れ',

@@ -49,6 +49,13 @@ export function formatPeriod(start: string | null, end: string | null): string {
     : '';
 }
 
+/** One period per line. */
+export function formatPeriods(
+  periods: { start: string | null; end: string | null }[],
+): string {
+  return periods.map(({ start, end }) => formatPeriod(start, end)).join('\n');
+}
+
 export function joinList(items: string[]): string {
   return items.join(i18n.t('patients.listSeparator'));
 }

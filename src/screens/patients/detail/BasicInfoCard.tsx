@@ -2,19 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../../api/schema.generated';
 import { RowsCard } from '../../../components/Card';
+import { groupInstructionPeriods } from '../../../domain/instruction';
 import type { PatientFieldName } from '../../../domain/patientEdit';
 import { useToday } from '../../../hooks/useNow';
 import { useStaffName } from '../../../queries/staff';
-import { formatPatientField, formatPeriod } from '../patientText';
+import {
+  formatPatientField,
+  formatPeriod,
+  formatPeriods,
+} from '../patientText';
 import { DetailRow } from './DetailRow';
+import { EarlierPeriodsRow } from './EarlierPeriodsRow';
 
 export function BasicInfoCard({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const getStaffName = useStaffName();
-  const currentSpecialPeriods = patient.specialInstructions
-    .filter(({ end }) => end >= today)
-    .map(({ start, end }) => formatPeriod(start, end));
+  const currentSpecialPeriods = patient.specialInstructions.filter(
+    ({ end }) => end >= today,
+  );
+  const { current, upcoming, earlier } = groupInstructionPeriods(
+    patient,
+    today,
+  );
 
   function getRowProps(name: PatientFieldName): {
     label: string;
@@ -30,14 +40,21 @@ export function BasicInfoCard({ patient }: { patient: Patient }): ReactElement {
     <RowsCard>
       <DetailRow
         label={t('patients.instruction.period')}
-        text={formatPeriod(patient.instructionStart, patient.instructionEnd)}
+        text={formatPeriod(current.start, current.end)}
       />
+      {upcoming.length > 0 && (
+        <DetailRow
+          label={t('patients.instruction.upcomingPeriods')}
+          text={formatPeriods(upcoming)}
+        />
+      )}
       {currentSpecialPeriods.length > 0 && (
         <DetailRow
           label={t('patients.field.specialInstructions')}
-          text={currentSpecialPeriods.join('\n')}
+          text={formatPeriods(currentSpecialPeriods)}
         />
       )}
+      {earlier.length > 0 && <EarlierPeriodsRow periods={earlier} />}
       <DetailRow {...getRowProps('address')} />
       <DetailRow {...getRowProps('birthDate')} />
       <DetailRow {...getRowProps('assignedStaffIds')} />
