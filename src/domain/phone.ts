@@ -10,11 +10,11 @@ const METADATA = japanMetadata as MetadataJson;
 /** libphonenumber alone would also accept letters, an extension and a missing leading 0. */
 const SYNTAX_PATTERN = /^\(?(0|\+81)[\d\s().-]+$/;
 /**
- * 0 or +81 and three groups of digits, which are not part of a longer number. libphonenumber's own
+ * 0 or +81 and three or four groups of digits, which are not part of a longer number. libphonenumber's own
  * text search joins adjacent digits to a number, or reads them as its extension.
  */
 const CANDIDATE_PATTERN =
-  /(?<!\d-?)(\+81[ -]?\(?0?\)?|0)[1-9]\d{0,3}[ ().-]*\d{1,4}[ ().-]*\d{3,4}(?!-?\d)/g;
+  /(?<!\d-?)(\+81[ -]?\(?0?\)?|0)[1-9]\d{0,3}[ ().-]*\d{1,4}[ ().-]*(\d{3,4}|\d\d-\d\d)(?!-?\d)/g;
 /** List markers such as ① and ❶. NFKC converts some of them to digits. */
 const ENCLOSED_NUMBER_PATTERN = /[\u2460-\u24FF\u2776-\u2793]/g;
 
