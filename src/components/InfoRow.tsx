@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Typography } from './Typography';
 
+/** Holds the longest English word of a label on a narrow phone. */
+const LABEL_MIN_WIDTH = 78;
+
 interface Props {
   label: string;
   /** A string is shown as text. */
@@ -34,6 +37,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  label: { width: '28%' },
+  label: { width: '28%', minWidth: LABEL_MIN_WIDTH },
   value: { flex: 1 },
 });
