@@ -1334,7 +1334,7 @@ components:
           {
             type: array,
             items: { $ref: '#/components/schemas/DatePeriod' },
-            description: 'Earlier periods, kept on renewal.',
+            description: 'Earlier periods, kept when renewed or cleared.',
           }
         specialInstructions:
           { type: array, items: { $ref: '#/components/schemas/DatePeriod' } }
