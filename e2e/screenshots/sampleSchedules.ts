@@ -63,7 +63,7 @@ export async function createNurseDay(station: Station) {
 }
 
 /** Gives the nurse a next day with a long name, an overlap, a cancellation and the shortest visit. */
-export async function createCrowdedDay(station: Station) {
+export async function createEdgeCaseDay(station: Station) {
   const date = addDays(SCHEDULE_DATE, 1);
   const addVisit = (name: string, time: string, durationMin: number) =>
     scheduleVisit(station, name, time, {
@@ -78,8 +78,11 @@ export async function createCrowdedDay(station: Station) {
   });
 }
 
+/** @deprecated Use `createEdgeCaseDay`. */
+export const createCrowdedDay = createEdgeCaseDay;
+
 /** Brings the agency to 10 staff, and gives each but the nurse 33 visits in the week. */
-export async function createBusyWeek(station: Station) {
+export async function createAllStaffWeek(station: Station) {
   const colleagues = await Promise.all(
     COLLEAGUE_NAMES.map(name => station.addStaff(name)),
   );

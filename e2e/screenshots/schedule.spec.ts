@@ -6,8 +6,8 @@ import { updateVisit } from '../support/serverWrites';
 import { startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
 import {
-  createBusyWeek,
-  createCrowdedDay,
+  createAllStaffWeek,
+  createEdgeCaseDay,
   createNurseDay,
 } from './sampleSchedules';
 
@@ -18,8 +18,8 @@ async function openSchedule(page: Page, tabName: string) {
 
 defineScreenshots('schedule', async ({ station, openDevice, capture, t }) => {
   await createNurseDay(station);
-  await createCrowdedDay(station);
-  await createBusyWeek(station);
+  await createEdgeCaseDay(station);
+  await createAllStaffWeek(station);
   const { page, setOnline } = await openDevice(
     station.nurse,
     startClockAt(parseTime('12:25')),

@@ -29,7 +29,7 @@ func getRecordIDs(records []contract.BilledRecord) []uuid.UUID {
 	return collection.Map(records, func(record contract.BilledRecord) uuid.UUID { return record.ID })
 }
 
-func recordAt(t *testing.T, station apitest.Station, month time.Month, day, hour, minute int) contract.VisitRecord {
+func submitRecordAt(t *testing.T, station apitest.Station, month time.Month, day, hour, minute int) contract.VisitRecord {
 	t.Helper()
 	return station.Nurse.RecordVisitAt(t, station.Patient.ID, apitest.NewInstant(month, day, hour, minute))
 }
@@ -37,9 +37,9 @@ func recordAt(t *testing.T, station apitest.Station, month time.Month, day, hour
 func TestReviewPeriodRunsFromSundayToMonthEnd(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	recordAt(t, station, time.January, 30, 23, 59)
-	expected := []uuid.UUID{recordAt(t, station, time.January, 31, 0, 0).ID, recordAt(t, station, time.February, 28, 23, 59).ID}
-	recordAt(t, station, time.March, 1, 0, 0)
+	submitRecordAt(t, station, time.January, 30, 23, 59)
+	expected := []uuid.UUID{submitRecordAt(t, station, time.January, 31, 0, 0).ID, submitRecordAt(t, station, time.February, 28, 23, 59).ID}
+	submitRecordAt(t, station, time.March, 1, 0, 0)
 
 	require.Equal(t, expected, getRecordIDs(getHistory(t, station, "2027-02").Items))
 	require.Equal(t, expected, getRecordIDs(listMonth(t, station.Admin, "month=2027-02").Items))
@@ -48,8 +48,8 @@ func TestReviewPeriodRunsFromSundayToMonthEnd(t *testing.T) {
 func TestHistoryNamesLatestEarlierRecord(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	recordAt(t, station, time.January, 5, 9, 0)
-	expected := recordAt(t, station, time.January, 12, 9, 0).StartedAt
+	submitRecordAt(t, station, time.January, 5, 9, 0)
+	expected := submitRecordAt(t, station, time.January, 12, 9, 0).StartedAt
 
 	require.Equal(t, &expected, getHistory(t, station, "2027-02").PreviousStartedAt)
 }
@@ -82,7 +82,7 @@ func TestBilledRecordDescribesItsVisit(t *testing.T) {
 func TestMonthListIsPaged(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	expected := []uuid.UUID{recordAt(t, station, time.February, 1, 9, 0).ID, recordAt(t, station, time.February, 2, 9, 0).ID}
+	expected := []uuid.UUID{submitRecordAt(t, station, time.February, 1, 9, 0).ID, submitRecordAt(t, station, time.February, 2, 9, 0).ID}
 
 	first := listMonth(t, station.Admin, "month=2027-02&limit=1")
 	second := listMonth(t, station.Admin, "month=2027-02&limit=1&cursor="+*first.NextCursor)
@@ -105,14 +105,14 @@ func TestConfirmationLocksRecordAndKeepsVersion(t *testing.T) {
 func TestConfirmationSkipsRecord(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	changed := recordAt(t, station, time.February, 1, 9, 0)
+	changed := submitRecordAt(t, station, time.February, 1, 9, 0)
 	apitest.RequireStatus(t, station.Nurse.UpdateRecord(t, changed), http.StatusOK)
-	outsider := station.Server.RegisterAgency(t)
+	otherAgencyAdmin := station.Server.RegisterAgency(t)
 	for name, record := range map[string]contract.VisitRecord{
 		"changed since it was shown": changed,
 		"draft":                      station.Nurse.SubmitRecord(t, station.Visit.ID, apitest.AsDraft),
-		"voided":                     station.Admin.VoidRecord(t, recordAt(t, station, time.February, 2, 9, 0).ID),
-		"of another agency":          outsider.RecordVisitAt(t, outsider.CreatePatient(t).ID, apitest.StartTime),
+		"voided":                     station.Admin.VoidRecord(t, submitRecordAt(t, station, time.February, 2, 9, 0).ID),
+		"of another agency":          otherAgencyAdmin.RecordVisitAt(t, otherAgencyAdmin.CreatePatient(t).ID, apitest.StartTime),
 	} {
 		t.Run(name, func(t *testing.T) {
 			expected := contract.ConfirmationResult{ConfirmedIds: []uuid.UUID{}, SkippedIds: []uuid.UUID{record.ID}}
@@ -125,11 +125,11 @@ func TestConfirmationSkipsRecord(t *testing.T) {
 func TestUnconfirmedRecordsAreCountedByTokyoMonth(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	recordAt(t, station, time.January, 31, 23, 59)
-	recordAt(t, station, time.February, 1, 0, 0)
-	recordAt(t, station, time.February, 1, 8, 30)
-	station.Admin.ConfirmRecord(t, recordAt(t, station, time.March, 1, 9, 0))
-	station.Admin.VoidRecord(t, recordAt(t, station, time.March, 2, 9, 0).ID)
+	submitRecordAt(t, station, time.January, 31, 23, 59)
+	submitRecordAt(t, station, time.February, 1, 0, 0)
+	submitRecordAt(t, station, time.February, 1, 8, 30)
+	station.Admin.ConfirmRecord(t, submitRecordAt(t, station, time.March, 1, 9, 0))
+	station.Admin.VoidRecord(t, submitRecordAt(t, station, time.March, 2, 9, 0).ID)
 
 	actual := apitest.Decode[contract.UnconfirmedCountList](t, station.Admin.Get(t, "/billing/unconfirmed-counts"), http.StatusOK)
 

@@ -116,14 +116,14 @@ func TestPDFHoldsEveryPhotoAndCaption(t *testing.T) {
 func TestPDFHasOneSheetPerSubmittedRecordOfPeriod(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	recordAt := func(month time.Month, day int, edits ...func(*contract.RecordInput)) contract.VisitRecord {
+	submitRecordAt := func(month time.Month, day int, edits ...func(*contract.RecordInput)) contract.VisitRecord {
 		return station.Admin.RecordVisitAt(t, station.Patient.ID, apitest.NewInstant(month, day, 0, 0), edits...)
 	}
-	recordAt(time.February, 28)
-	recordAt(time.February, 1)
-	recordAt(time.March, 1)
-	recordAt(time.February, 2, apitest.AsDraft)
-	station.Admin.VoidRecord(t, recordAt(time.February, 3).ID)
+	submitRecordAt(time.February, 28)
+	submitRecordAt(time.February, 1)
+	submitRecordAt(time.March, 1)
+	submitRecordAt(time.February, 2, apitest.AsDraft)
+	station.Admin.VoidRecord(t, submitRecordAt(time.February, 3).ID)
 
 	pages := exportFebruary(t, station.Admin, station.Patient.ID)
 

@@ -120,8 +120,8 @@ func TestInvalidRecordStoresNothing(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
 	earlier := station.Admin.RecordVisitAt(t, station.Patient.ID, apitest.StartTime, apitest.AsDraft)
-	outsider := station.Server.RegisterAgency(t)
-	outsiderVisit := outsider.CreateVisit(t, outsider.CreatePatient(t).ID)
+	otherAgencyAdmin := station.Server.RegisterAgency(t)
+	otherAgencyVisit := otherAgencyAdmin.CreateVisit(t, otherAgencyAdmin.CreatePatient(t).ID)
 	testCases := map[string]struct {
 		edit     func(*contract.RecordInput)
 		path     string
@@ -131,7 +131,7 @@ func TestInvalidRecordStoresNothing(t *testing.T) {
 		"20,001 characters":         {withBody(strings.Repeat("あ", 20_001)), "body", contract.FieldErrorCodeTooLong},
 		"end before start":          {func(input *contract.RecordInput) { input.EndedAt = new(apitest.StartTime.Add(-time.Minute)) }, "endedAt", contract.FieldErrorCodeEndBeforeStart},
 		"id of a colleague's draft": {func(input *contract.RecordInput) { input.ID = &earlier.ID }, "id", contract.FieldErrorCodeDuplicate},
-		"another agency's visit":    {func(input *contract.RecordInput) { input.VisitID = outsiderVisit.ID }, "visitId", contract.FieldErrorCodeNotFound},
+		"another agency's visit":    {func(input *contract.RecordInput) { input.VisitID = otherAgencyVisit.ID }, "visitId", contract.FieldErrorCodeNotFound},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

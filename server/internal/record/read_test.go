@@ -75,14 +75,14 @@ func TestRecordListsItsPhotos(t *testing.T) {
 func TestVitalsCoverTokyoDatesEndingToday(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
-	recordAt := func(day, hour, minute int) contract.VitalReading {
+	submitRecordAt := func(day, hour, minute int) contract.VitalReading {
 		start, vitals := apitest.NewInstant(time.February, day, hour, minute), contract.Vitals{TempC: new(37.8)}
 		record := station.Nurse.RecordVisitAt(t, station.Patient.ID, start, func(input *contract.RecordInput) { input.Vitals = &vitals })
 		return contract.VitalReading{RecordID: record.ID, StartedAt: start, Vitals: vitals}
 	}
-	recordAt(8, 23, 59)
-	expected := []contract.VitalReading{recordAt(10, 23, 59), recordAt(9, 0, 0)}
-	recordAt(11, 0, 0)
+	submitRecordAt(8, 23, 59)
+	expected := []contract.VitalReading{submitRecordAt(10, 23, 59), submitRecordAt(9, 0, 0)}
+	submitRecordAt(11, 0, 0)
 
 	require.Equal(t, expected, listReadings(t, station, "days=2"))
 }
@@ -101,12 +101,12 @@ func TestAnotherAgencyCannotReadClinicalData(t *testing.T) {
 	station := apitest.StartStation(t)
 	recordPath := "/records/" + station.Nurse.SubmitRecord(t, station.Visit.ID).ID.String()
 	patientPath, visitPath := "/patients/"+station.Patient.ID.String(), "/visits/"+station.Visit.ID.String()
-	outsider := station.Server.RegisterAgency(t)
+	otherAgencyAdmin := station.Server.RegisterAgency(t)
 
 	for _, path := range []string{
 		patientPath, patientPath + "/records", patientPath + "/vitals", patientPath + "/billing-history?month=2027-02",
 		visitPath, visitPath + "/records", recordPath, recordPath + "/revisions",
 	} {
-		require.Equal(t, http.StatusNotFound, outsider.Get(t, path).StatusCode, path)
+		require.Equal(t, http.StatusNotFound, otherAgencyAdmin.Get(t, path).StatusCode, path)
 	}
 }

@@ -51,7 +51,7 @@ func TestInvalidItemRefusesWholeBatch(t *testing.T) {
 	station := apitest.StartStation(t)
 	recorded := station.Nurse.CreateVisit(t, station.Patient.ID)
 	station.Nurse.SubmitRecord(t, recorded.ID)
-	outsider := station.Server.RegisterAgency(t)
+	otherAgencyAdmin := station.Server.RegisterAgency(t)
 	testCases := map[string]struct {
 		visit    contract.Visit
 		path     string
@@ -59,7 +59,7 @@ func TestInvalidItemRefusesWholeBatch(t *testing.T) {
 	}{
 		"recorded visit":         {recorded, "items.1.status", contract.FieldErrorCodeVisitRecorded},
 		"repeated visit":         {station.Visit, "items.1.id", contract.FieldErrorCodeDuplicate},
-		"another agency's visit": {outsider.CreateVisit(t, outsider.CreatePatient(t).ID), "items.1.id", contract.FieldErrorCodeNotFound},
+		"another agency's visit": {otherAgencyAdmin.CreateVisit(t, otherAgencyAdmin.CreatePatient(t).ID), "items.1.id", contract.FieldErrorCodeNotFound},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -91,8 +91,8 @@ func TestInvalidSeriesStoresNothing(t *testing.T) {
 	station := apitest.StartStation(t)
 	inactiveNurse := station.Admin.AddStaff(t, contract.RoleNurse)
 	station.Admin.SetActive(t, inactiveNurse, false)
-	outsider := station.Server.RegisterAgency(t)
-	outsiderPatient := outsider.CreatePatient(t)
+	otherAgencyAdmin := station.Server.RegisterAgency(t)
+	otherAgencyPatient := otherAgencyAdmin.CreatePatient(t)
 	testCases := map[string]struct {
 		edit     func(*contract.VisitInput)
 		path     string
@@ -102,8 +102,8 @@ func TestInvalidSeriesStoresNothing(t *testing.T) {
 		"91 minutes":               {func(input *contract.VisitInput) { input.DurationMin = 91 }, "durationMin", contract.FieldErrorCodeOutOfRange},
 		"13 weeks":                 {func(input *contract.VisitInput) { input.RepeatWeeks = new(13) }, "repeatWeeks", contract.FieldErrorCodeOutOfRange},
 		"inactive staff":           {func(input *contract.VisitInput) { input.StaffID = inactiveNurse.Profile.ID }, "staffId", contract.FieldErrorCodeInactiveStaff},
-		"another agency's staff":   {func(input *contract.VisitInput) { input.StaffID = outsider.Profile.ID }, "staffId", contract.FieldErrorCodeNotFound},
-		"another agency's patient": {func(input *contract.VisitInput) { input.PatientID = outsiderPatient.ID }, "patientId", contract.FieldErrorCodeNotFound},
+		"another agency's staff":   {func(input *contract.VisitInput) { input.StaffID = otherAgencyAdmin.Profile.ID }, "staffId", contract.FieldErrorCodeNotFound},
+		"another agency's patient": {func(input *contract.VisitInput) { input.PatientID = otherAgencyPatient.ID }, "patientId", contract.FieldErrorCodeNotFound},
 		"used id":                  {func(input *contract.VisitInput) { input.ID = &station.Visit.ID }, "id", contract.FieldErrorCodeDuplicate},
 	}
 	for name, testCase := range testCases {

@@ -3,10 +3,13 @@ import type { BillingItem } from './feeTable';
 import { STANDING_CONDITIONS } from './standingConditions';
 import { VISIT_CONDITIONS } from './visitConditions';
 
-/** An item with an `unknown` verdict can be selected, and is never suggested. */
-export type Verdict = boolean | 'unknown';
+/** An item with an `unknown` result can be selected, and is never suggested. */
+export type ConditionResult = boolean | 'unknown';
 
-export type Condition = (context: BillingContext, quantity: number) => Verdict;
+export type Condition = (
+  context: BillingContext,
+  quantity: number,
+) => ConditionResult;
 
 export type ConditionName =
   keyof typeof STANDING_CONDITIONS | keyof typeof VISIT_CONDITIONS;
@@ -29,7 +32,7 @@ export function checkCondition(
   context: BillingContext,
   name: string,
   quantity: number,
-): Verdict {
+): ConditionResult {
   return isConditionName(name)
     ? CONDITIONS[name](context, quantity)
     : 'unknown';

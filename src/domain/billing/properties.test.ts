@@ -18,7 +18,7 @@ import {
   createPatient,
   createRecord,
   feeTable,
-  withEntries,
+  replaceEntries,
 } from './testSupport/fixtures';
 
 const RUN_OPTIONS = { seed: 2022, numRuns: 300 };
@@ -141,7 +141,7 @@ test('applying corrections, oldest first, clears a month that was billed without
         if (!flagged) {
           break;
         }
-        const corrected = withEntries(
+        const corrected = replaceEntries(
           flagged.record,
           toEntries(flagged.correction ?? []),
         );

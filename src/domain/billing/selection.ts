@@ -18,9 +18,9 @@ function scoreMismatch(context: BillingContext, code: BillingCode): number {
   const { quantity } = createDefaultItem(context, code, []);
   return code.conditions
     .map(name => checkCondition(context, name, quantity))
-    .filter(verdict => verdict !== true)
-    .map(verdict =>
-      verdict === 'unknown'
+    .filter(result => result !== true)
+    .map(result =>
+      result === 'unknown'
         ? UNKNOWN_CONDITION_PENALTY
         : UNMET_CONDITION_PENALTY,
     )

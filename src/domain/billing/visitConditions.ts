@@ -1,9 +1,12 @@
 /** Conditions that choose among an item's variants for one visit. */
-import type { Condition, Verdict } from './conditions';
+import type { Condition, ConditionResult } from './conditions';
 import type { BillingContext, TimeBand } from './context';
 
 /** For a condition that other visits can make true: without the history, false becomes unknown. */
-function checkAgainstHistory(context: BillingContext, isMet: boolean): Verdict {
+function checkAgainstHistory(
+  context: BillingContext,
+  isMet: boolean,
+): ConditionResult {
   return isMet || context.isHistoryKnown ? isMet : 'unknown';
 }
 

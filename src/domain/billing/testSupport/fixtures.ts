@@ -62,7 +62,7 @@ export function createPatient(overrides: Partial<Patient> = {}): Patient {
   };
 }
 
-export function withEntries(
+export function replaceEntries(
   record: BilledRecord,
   entries: BillingEntryInput[],
 ): BilledRecord {
@@ -108,7 +108,7 @@ export function createRecord(
     version: 1,
     ...overrides,
   };
-  return withEntries(
+  return replaceEntries(
     record,
     billedCodes.map(code => ({ code, quantity: 1 })),
   );
@@ -132,7 +132,7 @@ export function applySuggestions(
   for (const record of records) {
     const history = { items, previousStartedAt: null };
     const entries = suggestEntries({ feeTable, patient, record, history });
-    items.push(withEntries(record, entries));
+    items.push(replaceEntries(record, entries));
   }
   return items;
 }

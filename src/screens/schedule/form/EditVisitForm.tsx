@@ -58,19 +58,19 @@ function EditWarnings(series: Series): ReactElement {
   return <VisitWarnings patientId={values.patientId} slots={slots} />;
 }
 
-interface FollowerProps {
+interface ObserverProps {
   visit: Visit;
-  onFollow(visit: Visit): void;
+  onVisitChange(visit: Visit): void;
 }
 
 /** Reports each newer `visit` for as long as the user has changed nothing. */
-function PristineFollower({ visit, onFollow }: FollowerProps): null {
+function PristineVisitObserver({ visit, onVisitChange }: ObserverProps): null {
   const { pristine } = useFormState({ subscription: { pristine: true } });
   useEffect(() => {
     if (pristine) {
-      onFollow(visit);
+      onVisitChange(visit);
     }
-  }, [pristine, visit, onFollow]);
+  }, [pristine, visit, onVisitChange]);
   return null;
 }
 
@@ -114,7 +114,7 @@ export function EditVisitForm({
       onSubmit={saveVisit}
       onSubmitted={navigation.goBack}
     >
-      <PristineFollower visit={visit} onFollow={setOriginal} />
+      <PristineVisitObserver visit={visit} onVisitChange={setOriginal} />
       {notice}
       <Card>
         <VisitFields />
