@@ -3,8 +3,10 @@ import {
   addDays,
   countDaysBetween,
   createInstant,
+  DAYS_PER_WEEK,
   getTokyoDate,
   getTokyoMinuteOfDay,
+  getWeekStart,
   toEpochMs,
 } from '../calendar';
 import { isVisitOpen } from './visit';
@@ -12,7 +14,7 @@ import { isVisitOpen } from './visit';
 export interface VisitEdit {
   original: Visit;
   edited: Visit;
-  /** Later visits of the series that take the same changes. */
+  /** Later visits of the series that take the same changes, oldest first. */
   followingVisits?: Visit[];
 }
 
@@ -31,25 +33,46 @@ export function listFollowingVisits(visit: Visit, visits: Visit[]): Visit[] {
 }
 
 /**
- * Applies to `target` what changed from `original` to `edited`, and nothing else, so a week that was
- * adjusted on its own keeps the adjustment. A new date shifts `target` by as many days.
+ * Returns the date of each of `followingVisits` after the edit. With a new date, each takes the edited
+ * weekday and keeps its distance in calendar weeks, but no two share a week.
  */
-export function applyVisitEdit(
-  original: Visit,
-  edited: Visit,
+function listFollowingDates({
+  original,
+  edited,
+  followingVisits = [],
+}: VisitEdit): string[] {
+  const originalDate = getTokyoDate(original.start);
+  const editedDate = getTokyoDate(edited.start);
+  const dates = followingVisits.map(visit => getTokyoDate(visit.start));
+  if (editedDate === originalDate) {
+    return dates;
+  }
+  let dayOffset = 0;
+  return dates.map(date => {
+    dayOffset = Math.max(
+      countDaysBetween(getWeekStart(originalDate), getWeekStart(date)),
+      dayOffset + DAYS_PER_WEEK,
+    );
+    return addDays(editedDate, dayOffset);
+  });
+}
+
+/**
+ * Puts `target` on `date` and applies what changed from `original` to `edited`, and nothing else, so a
+ * week that was adjusted on its own keeps the adjustment.
+ */
+function applyVisitEdit(
+  { original, edited }: VisitEdit,
   target: Visit,
+  date: string,
 ): Visit {
   function selectValue<Value>(getValue: (visit: Visit) => Value): Value {
     return getValue(getValue(edited) === getValue(original) ? target : edited);
   }
-  const dayOffset = countDaysBetween(
-    getTokyoDate(original.start),
-    getTokyoDate(edited.start),
-  );
   return {
     ...target,
     start: createInstant(
-      addDays(getTokyoDate(target.start), dayOffset),
+      date,
       selectValue(visit => getTokyoMinuteOfDay(visit.start)),
     ),
     staffId: selectValue(visit => visit.staffId),
@@ -61,9 +84,12 @@ export function applyVisitEdit(
 
 /** Returns every visit that `edit` changes, as changed, starting with `edit.edited`. */
 export function listEditedVisits(edit: VisitEdit): Visit[] {
-  const { original, edited, followingVisits = [] } = edit;
+  const { edited, followingVisits = [] } = edit;
+  const dates = listFollowingDates(edit);
   return [
     edited,
-    ...followingVisits.map(visit => applyVisitEdit(original, edited, visit)),
+    ...followingVisits.map((visit, index) =>
+      applyVisitEdit(edit, visit, dates[index]!),
+    ),
   ];
 }
