@@ -1,3 +1,4 @@
+import type { PatientFlag } from '../../api/schema.generated';
 import { createBillingContext } from './context';
 import { evaluateItem } from './evaluator';
 import {
@@ -125,6 +126,68 @@ test('therapy units cannot exceed the planned duration', () => {
     createContext(therapy),
     createItem(CODES.therapy, 2),
     [],
+  );
+
+  expect(actual).toEqual({ type: 'wrongQuantity', allowedQuantity: 1 });
+});
+
+describe.each([
+  [CODES.jointGuidance, CODES.firstDayManagement, {}],
+  [CODES.careJointGuidance, CODES.careVisit60, CARE_FACTS],
+  [
+    CODES.preventiveJointGuidance,
+    CODES.preventiveVisit60,
+    { ...CARE_FACTS, careLevel: '要支援1' as const },
+  ],
+])('joint discharge guidance %s', (code, requiredCode, facts) => {
+  function evaluateGuidance(quantity: number, patientFlags: PatientFlag[]) {
+    return evaluateItem(
+      createContext(
+        createRecord('2027-01-13 13:00', { facts: { ...facts, patientFlags } }),
+      ),
+      createItem(code, quantity),
+      [createItem(requiredCode)],
+    );
+  }
+
+  test('can be billed once for any patient', () => {
+    expect(evaluateGuidance(1, [])).toBeUndefined();
+  });
+
+  test('cannot be billed twice for an ordinary patient', () => {
+    expect(evaluateGuidance(2, [])?.type).toBe('unmetCondition');
+  });
+
+  test('can be billed twice with Appendix 8', () => {
+    expect(evaluateGuidance(2, ['appendix8'])).toBeUndefined();
+  });
+});
+
+test('medical joint discharge guidance can be billed twice with Appendix 7', () => {
+  const context = createContext(
+    createRecord('2027-01-13 13:00', {
+      facts: { patientFlags: ['appendix7'] },
+    }),
+  );
+
+  const actual = evaluateItem(context, createItem(CODES.jointGuidance, 2), [
+    createItem(CODES.firstDayManagement),
+  ]);
+
+  expect(actual).toBeUndefined();
+});
+
+test('special management guidance cannot outnumber joint discharge guidance', () => {
+  const context = createContext(
+    createRecord('2027-01-13 13:00', {
+      facts: { patientFlags: ['appendix8'] },
+    }),
+  );
+
+  const actual = evaluateItem(
+    context,
+    createItem(CODES.specialManagementGuidance, 2),
+    [createItem(CODES.jointGuidance, 1)],
   );
 
   expect(actual).toEqual({ type: 'wrongQuantity', allowedQuantity: 1 });

@@ -4,7 +4,7 @@ import { findUnmetCondition, type ConditionName } from './conditions';
 import type { BillingContext } from './context';
 import { isCharged, toItems, type BillingItem } from './feeTable';
 import { countUnits, type BilledItem, type Period } from './history';
-import { countSessions, getMaxQuantity, isPerSession } from './quantities';
+import { getAllowedQuantity } from './quantities';
 
 /** Why a record cannot bill an item. */
 export type Reason =
@@ -142,11 +142,9 @@ const checkRequirement: Rule = (context, { code }, items) => {
   return example && { type: 'unmetRequirement', code: example.code };
 };
 
-const checkQuantity: Rule = (context, { code, quantity }, items) => {
-  const allowedQuantity = isPerSession(code)
-    ? countSessions(items)
-    : Math.min(quantity, getMaxQuantity(context, code));
-  return quantity === allowedQuantity
+const checkQuantity: Rule = (context, item, items) => {
+  const allowedQuantity = getAllowedQuantity(context, item, items);
+  return item.quantity === allowedQuantity
     ? undefined
     : { type: 'wrongQuantity', allowedQuantity };
 };

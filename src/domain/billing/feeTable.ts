@@ -17,6 +17,10 @@ export const FAMILIES = {
   therapy: 'therapy',
   serviceSystem: 'serviceSystem',
   prolongedTherapy: 'prolongedTherapy',
+  jointGuidance: 'jointDischargeGuidance',
+  careJointGuidance: 'careJointDischargeGuidance',
+  specialManagementGuidance: 'specialManagementGuidance',
+  dischargeDayGuidance: 'dischargeDayGuidance',
 } as const;
 
 export interface FeeTable {
@@ -62,6 +66,14 @@ export function toEntries(items: readonly BillingItem[]): BillingEntryInput[] {
 
 export function isMonthly(code: BillingCode): boolean {
   return code.frequencyLimits.some(limit => limit.period === 'month');
+}
+
+export function isPerDischarge({ family }: BillingCode): boolean {
+  return (
+    family === FAMILIES.jointGuidance ||
+    family === FAMILIES.careJointGuidance ||
+    family === FAMILIES.dischargeDayGuidance
+  );
 }
 
 export function isCharged({ code }: BillingItem): boolean {

@@ -27,8 +27,9 @@ export interface HistorySummary {
   laterItems: Record<'day' | 'month', BilledItem[]>;
   /** Whether another author's record of this same visit has a charge. */
   isVisitBilled: boolean;
-  /** 1 for the day's first visit. */
+  /** 1 for the day's first visit with a charge. */
   visitNumberInDay: number;
+  /** Counts from the day's first visit with a charge to its last. */
   visitCountInDay: number;
   /** 1 for the first date, from Sunday, with a medical basic fee. */
   dayNumberInWeek: number;
@@ -75,6 +76,15 @@ interface OtherVisit {
 
 function countVisits(visits: OtherVisit[]): number {
   return new Set(visits.map(visit => visit.record.visitId)).size;
+}
+
+/**
+ * Counts `visits` from the first one with a charge. A visit without a charge between two charged ones
+ * counts, since the third visit's addition replaces the second's.
+ */
+function countVisitsFromFirstCharge(visits: OtherVisit[]): number {
+  const index = visits.findIndex(visit => visit.items.some(isCharged));
+  return index < 0 ? 0 : countVisits(visits.slice(index));
 }
 
 function countEarlierBilledDates(visits: OtherVisit[]): number {
@@ -148,6 +158,7 @@ export function summarizeHistory(
   );
   const laterInDay = later.filter(visit => visit.dayOffset === 0);
   const othersInDay = [...earlierInDay, ...laterInDay];
+  const visitNumberInDay = countVisitsFromFirstCharge(earlierInDay) + 1;
 
   return {
     earlierItems: {
@@ -157,8 +168,9 @@ export function summarizeHistory(
     },
     laterItems: { day: listItems(laterInDay), month: listItems(later) },
     isVisitBilled: listItems(others.filter(isSameVisit)).some(isCharged),
-    visitNumberInDay: countVisits(earlierInDay) + 1,
-    visitCountInDay: countVisits(othersInDay) + 1,
+    visitNumberInDay,
+    visitCountInDay:
+      visitNumberInDay + countVisitsFromFirstCharge([...laterInDay].reverse()),
     dayNumberInWeek: countEarlierBilledDates(earlierInWeek) + 1,
     dayNumberInMonth: countEarlierBilledDates(earlierInMonth) + 1,
     otherTherapyUnitCountInDay: countUnits(

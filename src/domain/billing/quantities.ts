@@ -1,5 +1,5 @@
 import type { BillingCode } from '../../api/schema.generated';
-import type { BillingContext } from './context';
+import { isCareLevelMissing, type BillingContext } from './context';
 import { FAMILIES, type BillingItem } from './feeTable';
 import { countUnits } from './history';
 
@@ -30,6 +30,21 @@ export function getMaxQuantity(
     : code.maxQuantity;
 }
 
+/** Returns the quantity closest to `quantity` that the visit and the record's `items` allow. */
+export function getAllowedQuantity(
+  context: BillingContext,
+  { code, quantity }: BillingItem,
+  items: readonly BillingItem[],
+): number {
+  if (isPerSession(code)) {
+    return countSessions(items);
+  }
+  if (code.family === FAMILIES.specialManagementGuidance) {
+    return Math.min(quantity, countUnits(items, FAMILIES.jointGuidance));
+  }
+  return Math.min(quantity, getMaxQuantity(context, code));
+}
+
 /** Returns the item as it would join `items`. Therapy takes the planned units that its limits leave. */
 export function createDefaultItem(
   context: BillingContext,
@@ -48,4 +63,20 @@ export function createDefaultItem(
   );
   const quantity = Math.min(getMaxQuantity(context, code), ...remainingCounts);
   return { code, quantity: Math.max(1, quantity) };
+}
+
+/** Raises therapy to the planned units that its limits leave, unless the history or the care level is unknown. */
+export function addMissingUnits(
+  context: BillingContext,
+  item: BillingItem,
+): BillingItem {
+  if (
+    item.code.family !== FAMILIES.therapy ||
+    !context.isHistoryKnown ||
+    isCareLevelMissing(context)
+  ) {
+    return item;
+  }
+  const defaultItem = createDefaultItem(context, item.code, []);
+  return item.quantity < defaultItem.quantity ? defaultItem : item;
 }

@@ -79,6 +79,20 @@ test('a missed monthly item is flagged once, on the first record', () => {
   expect(actual).toEqual([[`missingItem ${CODES.twentyFourHourResponse}`], []]);
 });
 
+test('a record without a charge does not hide the missed monthly items of the next one', () => {
+  const facts = TWENTY_FOUR_HOUR_FACTS;
+
+  const [, actual] = listFlags([
+    createRecord('2027-01-04 10:00', { facts, codes: [CODES.noCharge] }),
+    createRecord('2027-01-06 10:00', { facts, codes: [CODES.basicFee] }),
+  ]);
+
+  expect(actual).toEqual([
+    `missingItem ${CODES.firstDayManagement}`,
+    `missingItem ${CODES.twentyFourHourResponse}`,
+  ]);
+});
+
 test('a monthly item on a later record is not missed', () => {
   const facts = TWENTY_FOUR_HOUR_FACTS;
 
@@ -125,6 +139,93 @@ test("a day's third visit corrects the second to no charge", () => {
     undefined,
   ]);
 });
+
+describe('three visits in a day with Appendix 7', () => {
+  function createDay(...codeLists: string[][]) {
+    return codeLists.map((codes, index) =>
+      createRecord(`2027-01-04 1${index * 2}:00`, {
+        facts: { patientFlags: ['appendix7'] },
+        codes,
+      }),
+    );
+  }
+
+  test('a second visit without a charge counts toward the third', () => {
+    const actual = listFlags(
+      createDay(FIRST_DAY_CODES, [CODES.noCharge], [CODES.threeTimesInDay]),
+    );
+
+    expect(actual).toEqual([[], [], []]);
+  });
+
+  test('a first visit without a charge makes the third the second', () => {
+    const actual = listFlags(
+      createDay([CODES.noCharge], FIRST_DAY_CODES, [CODES.twiceInDay]),
+    );
+
+    expect(actual.slice(1)).toEqual([[], []]);
+  });
+
+  test("a third visit without a charge leaves the second's addition", () => {
+    const [, actual] = listFlags(
+      createDay(FIRST_DAY_CODES, [CODES.twiceInDay], [CODES.noCharge]),
+    );
+
+    expect(actual).toEqual([]);
+  });
+});
+
+describe('therapy that the weekly limit cut, after an earlier record is voided', () => {
+  const records = applySuggestions(
+    [40, 60, 60].map((plannedMinutes, index) =>
+      createRecord(`2027-01-0${4 + index} 10:00`, {
+        plannedMinutes,
+        facts: {
+          ...CARE_FACTS,
+          profession: 'therapist',
+          agencyFlags: ['serviceSystem1'],
+        },
+      }),
+    ),
+  ).slice(1);
+
+  test('is flagged', () => {
+    expect(listFlags(records)).toEqual([
+      [],
+      [`missingUnits ${CODES.reducedTherapy}`],
+    ]);
+  });
+
+  test('is corrected to the planned units', () => {
+    const actual = toEntries(reviewJanuary(records)[1]?.correction ?? []);
+
+    expect(actual).toEqual([
+      { code: CODES.reducedTherapy, quantity: 3 },
+      { code: CODES.serviceSystem1, quantity: 3 },
+    ]);
+  });
+});
+
+describe.each([CODES.jointGuidance, CODES.dischargeDayGuidance])(
+  'discharge addition %s on two visits',
+  code => {
+    const records = [
+      createRecord('2027-01-04 10:00', { codes: [...FIRST_DAY_CODES, code] }),
+      createRecord('2027-01-05 10:00', { codes: [...LATER_DAY_CODES, code] }),
+    ];
+
+    test('is flagged on the later record', () => {
+      expect(listFlags(records)).toEqual([
+        [],
+        [`repeatedDischargeItem ${code}`],
+      ]);
+    });
+
+    test('has no correction, since it may follow another discharge', () => {
+      expect(reviewJanuary(records)[1]?.correction).toBeUndefined();
+    });
+  },
+);
 
 test("a day's third therapy unit corrects the earlier units to the reduced row", () => {
   const facts = { ...CARE_FACTS, profession: 'therapist' as const };

@@ -15,19 +15,23 @@ import {
 } from './context';
 import { evaluateItem, type Reason } from './evaluator';
 import {
+  FAMILIES,
   isCharged,
   isMonthly,
+  isPerDischarge,
   toItems,
   type BillingItem,
   type FeeTable,
 } from './feeTable';
-import { compareRecords } from './history';
+import { compareRecords, countUnits, type BilledItem } from './history';
 import { suggestItems } from './suggestion';
 
 export type Flag =
   | { type: 'invalidRecord'; reason: Reason }
   | { type: 'invalidItem'; code: BillingCode; reason: Reason }
   | { type: 'missingItem'; code: BillingCode }
+  | { type: 'missingUnits'; code: BillingCode; unitCount: number }
+  | { type: 'repeatedDischargeItem'; code: BillingCode; billed: BilledItem }
   | { type: 'outsideInstruction' }
   | { type: 'careLevelMissing' };
 
@@ -63,12 +67,35 @@ function listItemFlags(
       flags.push({ type: 'invalidItem', code: item.code, reason });
     }
   }
-  for (const { code } of suggestedItems.filter(isCharged)) {
-    if (!items.some(item => item.code.family === code.family)) {
+  for (const { code, quantity } of suggestedItems.filter(isCharged)) {
+    const billedCount = countUnits(items, code.family);
+    if (billedCount === 0) {
       flags.push({ type: 'missingItem', code });
+    } else if (code.family === FAMILIES.therapy && billedCount < quantity) {
+      flags.push({
+        type: 'missingUnits',
+        code,
+        unitCount: quantity - billedCount,
+      });
     }
   }
   return flags;
+}
+
+/** Discharge dates are not recorded, so only a manager can tell whether a repeat follows another discharge. */
+function listDischargeFlags(
+  { history: { earlierItems } }: BillingContext,
+  items: BillingItem[],
+): Flag[] {
+  return items
+    .filter(item => isPerDischarge(item.code))
+    .flatMap(({ code }) => {
+      // The month's first week also holds days of the month before.
+      const billed = [...earlierItems.month, ...earlierItems.week]
+        .filter(item => item.code.family === code.family)
+        .at(-1);
+      return billed ? { type: 'repeatedDischargeItem', code, billed } : [];
+    });
 }
 
 function listPatientFlags(
@@ -103,14 +130,17 @@ function reviewPatientRecords(
   records: BilledRecord[],
 ): ReviewedRecord[] {
   const history = { items: records, previousStartedAt: null };
-  // A missed monthly item is reported on the first record that could hold it.
+  // A missed monthly item is reported up to the first record with a basic fee that could hold it.
+  // A record without one may be confirmed as it is, which leaves the item to the next record.
   const reportedFamilies = new Set<string>();
-  function isFirstReport(flag: Flag): boolean {
+  function isFirstReport(flag: Flag, items: BillingItem[]): boolean {
     if (flag.type !== 'missingItem' || !isMonthly(flag.code)) {
       return true;
     }
     const isReported = reportedFamilies.has(flag.code.family);
-    reportedFamilies.add(flag.code.family);
+    if (items.some(item => item.code.group === 'basic')) {
+      reportedFamilies.add(flag.code.family);
+    }
     return !isReported;
   }
 
@@ -126,14 +156,18 @@ function reviewPatientRecords(
       const items = toItems(feeTable, record.billingEntries);
       const suggestedItems = suggestItems(context, items);
       const itemFlags = listItemFlags(context, items, suggestedItems).filter(
-        isFirstReport,
+        flag => isFirstReport(flag, items),
       );
       return {
         record,
         patient,
         context,
         items,
-        flags: [...itemFlags, ...listPatientFlags(context, patient, items)],
+        flags: [
+          ...itemFlags,
+          ...listDischargeFlags(context, items),
+          ...listPatientFlags(context, patient, items),
+        ],
         correction: itemFlags.length > 0 ? suggestedItems : undefined,
       };
     });

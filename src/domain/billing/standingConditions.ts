@@ -89,6 +89,12 @@ export const STANDING_CONDITIONS = {
     hasPatientFlag(context, 'appendix7') ||
     hasAppendix8(context) ||
     context.hasSpecialInstruction,
+  onceUnlessAppendix7Or8: (context, quantity) =>
+    quantity === 1 ||
+    hasPatientFlag(context, 'appendix7') ||
+    hasAppendix8(context),
+  onceUnlessAppendix8: (context, quantity) =>
+    quantity === 1 || hasAppendix8(context),
   twentyFourHourConsent: context =>
     hasPatientFlag(context, 'twentyFourHourConsent'),
   noRecentVisit: checkNoRecentVisit,

@@ -142,6 +142,17 @@ describe('medical insurance', () => {
     expect(actual).toEqual([4_500, 8_000, 0]);
   });
 
+  test('a visit after one without a charge is the first of its day', () => {
+    const facts = { patientFlags: ['appendix7' as const] };
+    const context = createContext(createRecord('2027-01-04 14:00', { facts }), [
+      createRecord('2027-01-04 10:00', { facts, codes: [CODES.noCharge] }),
+    ]);
+
+    const actual = suggestItems(context, []).map(item => item.code.code);
+
+    expect(actual).toEqual([CODES.basicFee, CODES.firstDayManagement]);
+  });
+
   test.each([
     ['05:59', [CODES.lateNight]],
     ['06:00', [CODES.evening]],
@@ -285,6 +296,26 @@ describe('with items already selected', () => {
 
     expect(toEntries(actual)).toEqual(toEntries(expected));
   });
+
+  test.each([
+    ['history', { isHistoryKnown: false }, CARE_FACTS],
+    ['care level', {}, { ...CARE_FACTS, careLevel: null }],
+  ])(
+    'without the %s, fewer therapy units than planned stay',
+    (_, overrides, facts) => {
+      const record = createRecord('2027-01-04 10:00', {
+        facts: { ...facts, profession: 'therapist' },
+      });
+      const expected = [createItem(CODES.therapy, 1)];
+
+      const actual = suggestItems(
+        { ...createContext(record), ...overrides },
+        expected,
+      );
+
+      expect(actual).toEqual(expected);
+    },
+  );
 
   test('a standalone fee is not displaced by the usual items', () => {
     const expected = [createItem(CODES.specialistFee)];

@@ -11,7 +11,7 @@ import {
 import { evaluateItem, findConflictingItem } from './evaluator';
 import { isCharged, isMonthly, toEntries, type BillingItem } from './feeTable';
 import { countUnits } from './history';
-import { createDefaultItem } from './quantities';
+import { addMissingUnits, createDefaultItem } from './quantities';
 
 /** A monthly addition stays on the later visit that billed it, so a back-dated record does not duplicate it. */
 function isOpenThisMonth(context: BillingContext, code: BillingCode): boolean {
@@ -59,15 +59,17 @@ function chooseItem(
 }
 
 /**
- * Keeps the valid items of `currentItems`, replaces or drops the others, and adds those that
- * follow from known facts. With nothing to bill, the result is the "No charge" item.
+ * Keeps the valid items of `currentItems`, replaces or drops the others, and adds the items and
+ * therapy units that follow from known facts. With nothing to bill, the result is the "No charge" item.
  */
 export function suggestItems(
   context: BillingContext,
   currentItems: readonly BillingItem[],
 ): BillingItem[] {
   const families = context.feeTable.families[context.insuranceType];
-  const chargedItems = currentItems.filter(isCharged);
+  const chargedItems = currentItems
+    .filter(isCharged)
+    .map(item => addMissingUnits(context, item));
   const validItems = chargedItems.filter(
     item => !evaluateItem(context, item, chargedItems),
   );

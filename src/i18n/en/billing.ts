@@ -87,6 +87,8 @@ export const billing: typeof source = {
     severelyIllChild: 'For a severely ill child, or with Appendix 8',
     longVisitAllowed: 'Needs Appendix 8 or a special instruction',
     frequentVisitsAllowed: 'Needs Appendix 7 or 8, or a special instruction',
+    onceUnlessAppendix7Or8: 'Twice only with Appendix 7 or 8',
+    onceUnlessAppendix8: 'Twice only with special management (Appendix 8)',
     twentyFourHourConsent: 'The patient’s consent is not recorded',
     noRecentVisit: 'For patients without a visit in the last 2 months',
     twentyFourHourResponse: AGENCY_NOT_NOTIFIED,
@@ -131,6 +133,9 @@ export const billing: typeof source = {
   flag: {
     invalidItem: '{{name}}: {{reason}}',
     missingItem: '{{name}} is not billed',
+    missingUnits: '{{name}}: planned units not billed: {{unitCount}}',
+    repeatedDischargeItem:
+      '{{name}} was also billed on {{date}}. Check that this is another discharge',
     outsideInstruction: 'Outside the instruction period',
     careLevelMissing: 'The billing facts have no care level',
   },

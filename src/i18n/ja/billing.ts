@@ -84,6 +84,8 @@ export const billing = {
     severelyIllChild: '超重症児・準超重症児・別表8の方が対象です',
     longVisitAllowed: '別表8・特別指示の方が対象です',
     frequentVisitsAllowed: '別表7・別表8・特別指示の方が対象です',
+    onceUnlessAppendix7Or8: '2回算定できるのは別表7・別表8の方です',
+    onceUnlessAppendix8: '2回算定できるのは特別管理（別表8）の方です',
     twentyFourHourConsent: '利用者の同意が登録されていません',
     noRecentVisit: '過去2か月に訪問がない方が対象です',
     twentyFourHourResponse: AGENCY_NOT_NOTIFIED,
@@ -127,6 +129,9 @@ export const billing = {
   flag: {
     invalidItem: '{{name}}：{{reason}}',
     missingItem: '{{name}}が未算定です',
+    missingUnits: '{{name}}の算定が予定より{{unitCount}}回少なくなっています',
+    repeatedDischargeItem:
+      '{{name}}は{{date}}にも算定しています。別の退院か確認してください',
     outsideInstruction: '指示書の期間外の訪問です',
     careLevelMissing: '算定条件に要介護度がありません',
   },

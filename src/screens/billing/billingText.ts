@@ -123,6 +123,16 @@ export function describeFlag(flag: Flag): string {
       return i18n.t('billing.flag.missingItem', {
         name: getItemName(flag.code),
       });
+    case 'missingUnits':
+      return i18n.t('billing.flag.missingUnits', {
+        name: getItemStem(flag.code),
+        unitCount: flag.unitCount,
+      });
+    case 'repeatedDischargeItem':
+      return i18n.t(
+        'billing.flag.repeatedDischargeItem',
+        getBilledParameters(flag.billed),
+      );
     case 'outsideInstruction':
     case 'careLevelMissing':
       return i18n.t(`billing.flag.${flag.type}`);
