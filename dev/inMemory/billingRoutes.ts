@@ -3,6 +3,7 @@ import type {
   BilledRecord,
   BillingHistory,
   ConfirmationInput,
+  ConfirmationResult,
 } from '../../src/api/schema.generated';
 import {
   getMonth,
@@ -83,12 +84,16 @@ export function createBillingRoutes(store: Store): Hono {
     })
     .post('/billing/confirmations', async context => {
       const { records } = await context.req.json<ConfirmationInput>();
-      for (const { id } of records) {
-        getResource(store.records, id).status = 'locked';
+      const result: ConfirmationResult = { confirmedIds: [], skippedIds: [] };
+      for (const { id, version } of records) {
+        const record = getResource(store.records, id);
+        if (record.version === version) {
+          record.status = 'locked';
+          result.confirmedIds.push(id);
+        } else {
+          result.skippedIds.push(id);
+        }
       }
-      return context.json({
-        confirmedIds: records.map(({ id }) => id),
-        skippedIds: [],
-      });
+      return context.json(result);
     });
 }

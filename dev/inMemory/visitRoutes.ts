@@ -14,6 +14,8 @@ import {
   MINUTES_PER_DAY,
   toEpochMs,
 } from '../../src/domain/calendar';
+import { isEffectiveRecord } from '../../src/domain/visitRecord';
+import { listRecords } from './recordRoutes';
 import {
   getResource,
   insertResource,
@@ -61,16 +63,43 @@ function validateLimits({
 }
 
 export function createVisitRoutes(store: Store): Hono {
+  /** Only a correction, which sends `status: 'recorded'`, changes the duration or type of a recorded visit. */
   function updateVisit(id: string, input: VisitUpdate): Visit {
     validateLimits(input);
     const stored = getResource(store.visits, id);
-    return updateResource(stored, {
+    const records = listRecords(store, { visitId: id }).filter(
+      isEffectiveRecord,
+    );
+    const changesDuration = input.durationMin !== stored.durationMin;
+    const changesType = input.visitType !== stored.visitType;
+    // A stale version takes precedence over a field error.
+    if (
+      records.length > 0 &&
+      input.status !== 'recorded' &&
+      input.version === stored.version
+    ) {
+      rejectFieldErrors({
+        durationMin: changesDuration && 'visit_recorded',
+        visitType: changesType && 'visit_recorded',
+      });
+    }
+    const visit = updateResource(stored, {
       ...input,
       status:
         stored.status === 'recorded'
           ? 'recorded'
           : (input.status ?? stored.status),
     });
+    if (changesDuration || changesType) {
+      for (const record of records) {
+        updateResource(record, {
+          version: record.version,
+          status: 'submitted',
+          visitType: visit.visitType,
+        });
+      }
+    }
+    return visit;
   }
 
   return new Hono()

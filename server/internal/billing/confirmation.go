@@ -5,13 +5,14 @@ import (
 
 	"github.com/google/uuid"
 
+	"yubisaki/server/internal/audit"
 	"yubisaki/server/internal/collection"
 	"yubisaki/server/internal/contract"
 	"yubisaki/server/internal/database"
 	"yubisaki/server/internal/operation"
 )
 
-type confirmedRow struct {
+type updatedRow struct {
 	ID        uuid.UUID
 	PatientID uuid.UUID
 }
@@ -23,7 +24,7 @@ func Confirm(tx *operation.Transaction, input contract.ConfirmationInput) (contr
 	if err := tx.Caller.RequireAdmin(); err != nil {
 		return result, err
 	}
-	var rows []confirmedRow
+	var rows []updatedRow
 	err := tx.DB.Raw(`
 		UPDATE records SET status = 'locked'
 		FROM json_to_recordset(?) AS shown (id uuid, version integer)
@@ -35,7 +36,7 @@ func Confirm(tx *operation.Transaction, input contract.ConfirmationInput) (contr
 		return result, fmt.Errorf("confirm records count=%d: %w", len(input.Records), err)
 	}
 
-	rowsByID := collection.IndexBy(rows, func(row confirmedRow) uuid.UUID { return row.ID })
+	rowsByID := collection.IndexBy(rows, func(row updatedRow) uuid.UUID { return row.ID })
 	for _, shown := range input.Records {
 		if row, isConfirmed := rowsByID[shown.ID]; isConfirmed {
 			result.ConfirmedIds = append(result.ConfirmedIds, row.ID)
@@ -44,9 +45,35 @@ func Confirm(tx *operation.Transaction, input contract.ConfirmationInput) (contr
 			result.SkippedIds = append(result.SkippedIds, shown.ID)
 		}
 	}
-	patientIDs := collection.Map(rows, func(row confirmedRow) uuid.UUID { return row.PatientID })
+	patientIDs := collection.Map(rows, func(row updatedRow) uuid.UUID { return row.PatientID })
 	auditBilling(tx.Scope, contract.AuditActionConfirm, patientIDs)
 	return result, nil
+}
+
+// ReopenVisitRecords makes a visit's submitted and locked records await confirmation. Each gets a new
+// version, so that a confirmation of the earlier version skips it.
+func ReopenVisitRecords(tx *operation.Transaction, visitID uuid.UUID) error {
+	var rows []updatedRow
+	// Assigning started_at fires records_append_revision, so the new version has its revision.
+	err := tx.DB.Raw(`
+		UPDATE records
+		SET status = 'submitted', version = version + 1, editor_id = ?, updated_at = ?, started_at = started_at
+		WHERE agency_id = ? AND visit_id = ? AND status <> 'draft' AND voided_at IS NULL
+		RETURNING id, patient_id`,
+		tx.Caller.StaffID, tx.Now, tx.Caller.AgencyID, visitID).Scan(&rows).Error
+	if err != nil {
+		return fmt.Errorf("reopen records visit_id=%s: %w", visitID, err)
+	}
+	for _, row := range rows {
+		tx.Audit(audit.Entry{
+			Action:       contract.AuditActionUpdate,
+			ResourceType: contract.AuditResourceRecord,
+			ResourceID:   &row.ID,
+			PatientIDs:   []uuid.UUID{row.PatientID},
+		})
+		tx.Publish(contract.Event{Type: contract.EventTypeRecord, ID: &row.ID, PatientID: &row.PatientID})
+	}
+	return nil
 }
 
 // CountUnconfirmed returns how many records await confirmation in each month. It requires an admin.

@@ -125,6 +125,16 @@ func ListForExport(scope *operation.Scope, month string) ([]contract.BilledRecor
 	return records, err
 }
 
+// FindRecordedVisitIDs returns those of visitIDs that have a submitted or locked record, cancelled
+// visits included.
+func FindRecordedVisitIDs(scope *operation.Scope, visitIDs []uuid.UUID) ([]uuid.UUID, error) {
+	var recordedIDs []uuid.UUID
+	if err := queryBilled(scope).Where("visit_id IN ?", visitIDs).Pluck("visit_id", &recordedIDs).Error; err != nil {
+		return nil, fmt.Errorf("find recorded visits count=%d: %w", len(visitIDs), err)
+	}
+	return recordedIDs, nil
+}
+
 // parseReviewPeriod starts on the Sunday on or before the 1st, because weekly limits count across
 // a month's end.
 func parseReviewPeriod(month string) (calendar.Range, error) {

@@ -2,10 +2,12 @@ package visit
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
 	"yubisaki/server/internal/apperror"
+	"yubisaki/server/internal/billing"
 	"yubisaki/server/internal/calendar"
 	"yubisaki/server/internal/collection"
 	"yubisaki/server/internal/contract"
@@ -20,17 +22,27 @@ type change struct {
 	input  contract.VisitUpdate
 	// pathPrefix precedes the field names in errors.
 	pathPrefix string
+	// isCorrection allows a new duration and type on a recorded visit.
+	isCorrection bool
 }
 
-// Update moves, reassigns, cancels or restores one visit.
+// Update moves, reassigns, cancels or restores one visit. An admin corrects the duration or type of a
+// recorded visit by sending status=recorded, which an edit queued before the record never does.
 func Update(tx *operation.Transaction, id uuid.UUID, input contract.VisitUpdate) (contract.Visit, error) {
 	stored, err := findRow(queryVisits(tx.Scope).Clauses(database.LockForUpdate), id)
 	if err != nil {
 		return contract.Visit{}, err
 	}
-	list, err := applyChanges(tx, []change{{stored: stored, input: input}}, apperror.FieldErrors{})
+	isCorrection := tx.Caller.IsAdmin() && input.Status != nil && *input.Status == contract.VisitStatusRecorded
+	requested := change{stored: stored, input: input, isCorrection: isCorrection}
+	list, err := applyChanges(tx, []change{requested}, apperror.FieldErrors{})
 	if err != nil {
 		return contract.Visit{}, err
+	}
+	if isCorrection && len(requested.listChangedBillingFields()) > 0 {
+		if err := billing.ReopenVisitRecords(tx, id); err != nil {
+			return contract.Visit{}, err
+		}
 	}
 	return list.Items[0], nil
 }
@@ -85,11 +97,16 @@ func applyChanges(tx *operation.Transaction, changes []change, fieldErrors apper
 	if err != nil {
 		return contract.VisitList{}, err
 	}
+	visitIDs := collection.Map(changes, func(c change) uuid.UUID { return c.stored.ID })
+	recordedIDs, err := billing.FindRecordedVisitIDs(tx.Scope, visitIDs)
+	if err != nil {
+		return contract.VisitList{}, err
+	}
 	for _, c := range changes {
 		if err := operation.CheckVersion(&c.input.Version, c.stored.Version, c.stored.toContract()); err != nil {
 			return contract.VisitList{}, err
 		}
-		c.validate(unassignable, fieldErrors)
+		c.validate(unassignable, slices.Contains(recordedIDs, c.stored.ID), fieldErrors)
 	}
 	if err := fieldErrors.AsError(); err != nil {
 		return contract.VisitList{}, err
@@ -110,7 +127,7 @@ func applyChanges(tx *operation.Transaction, changes []change, fieldErrors apper
 	return reportChanges(tx, contract.AuditActionUpdate, rows)
 }
 
-func (c change) validate(unassignable map[uuid.UUID]contract.FieldErrorCode, fieldErrors apperror.FieldErrors) {
+func (c change) validate(unassignable map[uuid.UUID]contract.FieldErrorCode, hasRecord bool, fieldErrors apperror.FieldErrors) {
 	if c.input.PatientID != nil && *c.input.PatientID != c.stored.PatientID {
 		fieldErrors.Add(c.pathPrefix+"patientId", contract.FieldErrorCodeNotAllowed)
 	}
@@ -121,6 +138,23 @@ func (c change) validate(unassignable map[uuid.UUID]contract.FieldErrorCode, fie
 	if c.stored.Status == contract.VisitStatusRecorded && c.buildRow().Cancelled {
 		fieldErrors.Add(c.pathPrefix+"status", contract.FieldErrorCodeVisitRecorded)
 	}
+	if hasRecord && !c.isCorrection {
+		for _, name := range c.listChangedBillingFields() {
+			fieldErrors.Add(c.pathPrefix+name, contract.FieldErrorCodeVisitRecorded)
+		}
+	}
+}
+
+// listChangedBillingFields names the changed fields that decide the fees of the visit's records.
+func (c change) listChangedBillingFields() []string {
+	var names []string
+	if c.input.DurationMin != c.stored.DurationMin {
+		names = append(names, "durationMin")
+	}
+	if c.input.VisitType != c.stored.VisitType {
+		names = append(names, "visitType")
+	}
+	return names
 }
 
 func (c change) buildRow() visitRow {

@@ -26,6 +26,14 @@ func delayByOneHour(update *contract.VisitUpdate) {
 	update.Start = update.Start.Add(time.Hour)
 }
 
+func shortenTo30Minutes(update *contract.VisitUpdate) {
+	update.DurationMin = 30
+}
+
+func changeToEmergency(update *contract.VisitUpdate) {
+	update.VisitType = contract.VisitTypeEmergency
+}
+
 func TestAnyNurseMovesAndReassignsVisit(t *testing.T) {
 	t.Parallel()
 	station := apitest.StartStation(t)
@@ -135,6 +143,38 @@ func TestRecordDoesNotMakeQueuedVisitEditStale(t *testing.T) {
 	station.Nurse.SubmitRecord(t, station.Visit.ID)
 
 	apitest.RequireStatus(t, sendUpdate(t, station.Admin, station.Visit, delayByOneHour), http.StatusOK)
+}
+
+func TestRecordedVisitRefusesQueuedDurationAndType(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	station.Nurse.SubmitRecord(t, station.Visit.ID)
+	edits := map[string]func(*contract.VisitUpdate){"durationMin": shortenTo30Minutes, "visitType": changeToEmergency}
+
+	for _, client := range []*apitest.Client{station.Nurse, station.Admin} {
+		for path, edit := range edits {
+			apitest.RequireFieldError(t, sendUpdate(t, client, station.Visit, edit), path, contract.FieldErrorCodeVisitRecorded)
+		}
+	}
+}
+
+func TestCancelledVisitWithRecordRefusesNewDuration(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	cancelled := apitest.Decode[contract.Visit](t, station.Admin.CancelVisit(t, station.Visit), http.StatusOK)
+	station.Nurse.SubmitRecord(t, station.Visit.ID)
+
+	response := sendUpdate(t, station.Nurse, cancelled, shortenTo30Minutes)
+
+	apitest.RequireFieldError(t, response, "durationMin", contract.FieldErrorCodeVisitRecorded)
+}
+
+func TestVisitWithDraftAcceptsNewDuration(t *testing.T) {
+	t.Parallel()
+	station := apitest.StartStation(t)
+	station.Nurse.SubmitRecord(t, station.Visit.ID, apitest.AsDraft)
+
+	apitest.RequireStatus(t, sendUpdate(t, station.Nurse, station.Visit, shortenTo30Minutes), http.StatusOK)
 }
 
 func TestRecordedVisitCannotBeCancelled(t *testing.T) {
