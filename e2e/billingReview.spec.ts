@@ -12,12 +12,13 @@ import {
   createInstructedPatient,
 } from './support/billingData';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, selectOption } from './support/locators';
 import { getStoredRecord } from './support/serverReads';
 import {
   lockRecord,
   setAgencyFlags,
   updateRecord,
+  updateVisit,
 } from './support/serverWrites';
 import { createLastMonthInstant, getToday } from './support/time';
 
@@ -158,6 +159,57 @@ test('correcting the billing facts reveals a missed monthly addition', async ({
   await getButton(page, '保存する').click();
 
   await expect(page.getByText('修正後 19,390円')).toBeVisible();
+});
+
+test("correcting a confirmed visit's duration and type reopens and reprices its record", async ({
+  station,
+  openDevice,
+}) => {
+  const { later } = await billTwoVisits(station);
+  await lockRecord(station, later);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await selectOption(page, '確定済み 1');
+  await getButton(page, /山田 花子.*8,550円/).click();
+
+  await getButton(page, /^訪問の予定を開く/).click();
+  await getButton(page, '所要時間・種類を修正').click();
+  await selectOption(page, '30');
+  await selectOption(page, /^緊急/);
+  await getButton(page, '保存する').click();
+  await expect(page.getByText('訪問を修正しました')).toBeVisible();
+  await getButton(page, '戻る').click();
+
+  await expect(page.getByText('修正後 11,200円')).toBeVisible();
+  await expect(getButton(page, /^訪問の予定を開く.*30分/)).toBeVisible();
+  await expect(getButton(page, '指摘のまま確定する')).toBeVisible();
+});
+
+test('a stale correction of a visit is stored once the admin keeps it', async ({
+  station,
+  openDevice,
+}) => {
+  const patient = await createInstructedPatient(station);
+  const visit = await station.createVisit(patient, {
+    start: createLastMonthInstant(10),
+  });
+  const record = await station.submitRecord(visit);
+  const { page } = await openDevice(station.admin);
+  await openReview(page);
+  await getButton(page, /山田 花子.*円/).click();
+  await getButton(page, /^訪問の予定を開く/).click();
+  await getButton(page, '所要時間・種類を修正').click();
+  await selectOption(page, /^緊急/);
+  await updateVisit(station.admin, visit, {
+    status: 'recorded',
+    durationMin: 40,
+  });
+
+  await getButton(page, '保存する').click();
+  await getButton(page, 'この端末の変更で保存').click();
+
+  await expect(page.getByText('訪問を修正しました')).toBeVisible();
+  expect((await getStoredRecord(station, record)).visitType).toBe('emergency');
 });
 
 test('the manager can bill an item that fails a condition, and it stays flagged', async ({

@@ -174,3 +174,24 @@ test("reassigning a day warns of a clash with the colleague's visits", async ({
     page.getByText('伊藤 茂さんの訪問と20分重なります'),
   ).toBeVisible();
 });
+
+test("reassigning a day never switches to another person's visits", async ({
+  station,
+  openSchedule,
+}) => {
+  const colleague = await station.addStaff('高木 遥');
+  const visit = await scheduleVisit(station, '山田 花子', '13:00');
+  await scheduleVisit(station, '伊藤 茂', '15:00', {
+    staffId: colleague.profile.id,
+  });
+  const { page } = await openSchedule();
+  await pressButton(page, 'この日の担当を交代');
+  await selectOption(page, '中村 恵');
+
+  await updateVisit(station.admin, visit, { status: 'cancelled' });
+
+  await expect(
+    page.getByText('佐藤 美咲さんの交代できる訪問はなくなりました。'),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: '件を引き継ぐ' })).toBeHidden();
+});

@@ -208,9 +208,9 @@ test('a recorded visit offers no changes', async ({
   await getVisitTile(page, '山田 花子').click();
 
   await expect(
-    page.getByText('記録済みの訪問は変更できません。'),
+    page.getByText('記録済みの訪問は、移動やキャンセルができません。'),
   ).toBeVisible();
   await expect(
-    page.getByRole('button', { name: /保存する|キャンセル/ }),
+    page.getByRole('button', { name: /保存する|キャンセル|修正/ }),
   ).toHaveCount(0);
 });

@@ -1,8 +1,15 @@
-import { expect } from './support/fixtures';
-import { getTab, pressButton } from './support/locators';
+import type { Visit } from '../src/api/schema.generated';
+import { expect, type Device } from './support/fixtures';
+import {
+  getTab,
+  pressButton,
+  pressButtonContaining,
+  selectOption,
+} from './support/locators';
 import {
   fillNewVisit,
   getVisitTile,
+  recordScheduledVisit,
   selectStartTime,
   startDrag,
 } from './support/scheduleActions';
@@ -10,6 +17,7 @@ import { parseTime, scheduleVisit } from './support/scheduleData';
 import { test } from './support/scheduleFixtures';
 import { listStoredStarts, listStoredVisits } from './support/serverReads';
 import { setStaffActive, updateVisit } from './support/serverWrites';
+import { waitUntilCached } from './support/syncActions';
 
 const REFUSAL_MESSAGE = '山田 花子さんの予定を送信できませんでした';
 const CONFLICT_CHOICES = [
@@ -136,6 +144,83 @@ test('a queued visit that the server refuses can be corrected', async ({
   await expect
     .poll(() => listStoredVisits(station))
     .toMatchObject([{ staffId: station.nurse.profile.id }]);
+});
+
+test('a refused new visit with a queued record can be corrected, and its record follows', async ({
+  station,
+  openSchedule,
+}) => {
+  const colleague = await station.addStaff('高木 遥');
+  const patient = await station.createPatient();
+  const { page, setOnline } = await openSchedule();
+  await waitUntilCached(page, patient);
+  await selectOption(page, '全員');
+  await fillNewVisit(page, '山田 花子', '10:00');
+  await pressButton(page, /^担当者/);
+  await pressButton(page, /^高木 遥/);
+  await setOnline(false);
+  await pressButton(page, '保存する');
+  await recordScheduledVisit(page, '山田 花子');
+  await setStaffActive(station, colleague, false);
+  await setOnline(true);
+  await getTab(page, '設定').click();
+  await pressButtonContaining(page, '停止中の職員は選べません');
+
+  await pressButton(page, '予定を開いて確認');
+  await pressButton(page, /^担当者/);
+  await pressButton(page, /^佐藤 美咲/);
+  await pressButton(page, '保存する');
+
+  await expect(page.getByText('送信待ちはありません')).toBeVisible();
+  expect(await listStoredVisits(station)).toMatchObject([
+    { staffId: station.nurse.profile.id, status: 'recorded' },
+  ]);
+});
+
+test.describe('a duration changed offline', () => {
+  let visit: Visit;
+  let device: Device;
+
+  test.beforeEach(async ({ station, openSchedule }) => {
+    visit = await scheduleVisit(station, '山田 花子', '13:00');
+    device = await openSchedule();
+    await waitUntilCached(device.page, { id: visit.patientId });
+    await device.setOnline(false);
+    await getVisitTile(device.page, '山田 花子').click();
+    await selectOption(device.page, '30');
+    await pressButton(device.page, '保存する');
+    await getTab(device.page, '予定').waitFor();
+  });
+
+  test("arrives before the nurse's own record", async ({ station }) => {
+    await recordScheduledVisit(device.page, '山田 花子');
+
+    await device.setOnline(true);
+
+    await expect
+      .poll(() => listStoredVisits(station))
+      .toMatchObject([{ durationMin: 30, status: 'recorded' }]);
+  });
+
+  test("is refused after a colleague's record, and can be discarded", async ({
+    station,
+  }) => {
+    const { page } = device;
+    await station.submitRecord(visit, {}, station.admin);
+    await device.setOnline(true);
+
+    await pressButton(page, REFUSAL_MESSAGE);
+    await expect(page.getByRole('alert')).toHaveText(
+      '記録済みの訪問は変更できません',
+    );
+    await pressButton(page, '送信できなかった変更を取り消す');
+
+    await expect(getVisitTile(page, '13:00〜14:00')).toBeVisible();
+    await expect(page.getByText(REFUSAL_MESSAGE)).toBeHidden();
+    expect(await listStoredVisits(station)).toMatchObject([
+      { durationMin: 60 },
+    ]);
+  });
 });
 
 test("an untouched form follows a colleague's change", async ({

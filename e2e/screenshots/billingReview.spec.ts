@@ -7,7 +7,7 @@ import { addDays } from '../../src/domain/calendar';
 import type { ja } from '../../src/i18n/ja';
 import { billVisit, createInstructedPatient } from '../support/billingData';
 import { expect } from '../support/fixtures';
-import { getTab } from '../support/locators';
+import { getTab, pressButtonContaining } from '../support/locators';
 import {
   lockRecord,
   setAgencyFlags,
@@ -120,6 +120,16 @@ defineScreenshots(
     await capture(page, 'billing-review-locked');
     await pressLastButton(/山田 花子.*\/11 /);
     await capture(page, 'billing-review-locked-record');
+    await page
+      .getByText(t('billing.record.openPatient'))
+      .scrollIntoViewIfNeeded();
+    await capture(page, 'billing-review-record-links');
+    await pressLastButton(t('billing.record.openVisit'));
+    await capture(page, 'visit-recorded-admin');
+    await pressLastButton(t('schedule.correction.action'));
+    await capture(page, 'visit-correction');
+    await pressLastButton(t('common.close'));
+    await pressLastButton(t('common.back'));
     await pressLastButton(t('common.back'));
     await openTab('unrecorded', 1);
     await capture(page, 'billing-review-unrecorded');
@@ -135,6 +145,44 @@ defineScreenshots(
       page.getByText(t('common.query.notDownloadedTitle')),
     ).toBeVisible();
     await capture(page, 'billing-review-offline');
+  },
+);
+
+defineScreenshots(
+  'billing flags',
+  async ({ station, openDevice, capture, t }) => {
+    const discharged = await createInstructedPatient(station);
+    for (const [index, codes] of [FIRST_DAY_CODES, LATER_DAY_CODES].entries()) {
+      await billVisit(
+        station,
+        discharged,
+        { start: createLastMonthInstant(4 + index) },
+        [...codes, CODES.jointGuidance],
+      );
+    }
+    const therapyPatient = await createInstructedPatient(station, {
+      name: '鈴木 一郎',
+      kana: 'すずき いちろう',
+      insuranceType: 'longTermCare',
+      careLevel: '要介護4',
+    });
+    const record = await billVisit(
+      station,
+      therapyPatient,
+      { start: createLastMonthInstant(6) },
+      [CODES.therapy],
+    );
+    await updateRecord(station.admin, record, {
+      billingFacts: { ...record.billingFacts!, profession: 'therapist' },
+    });
+    const { page } = await openDevice(station.admin);
+
+    await pressButtonContaining(
+      page,
+      t('billing.alerts.unconfirmed', { month: '', recordCount: 3 }),
+    );
+    await page.getByText(t('billing.review.flagged')).waitFor();
+    await capture(page, 'billing-review-flags');
   },
 );
 

@@ -1,8 +1,18 @@
 import type { Page } from '@playwright/test';
-import { getTab, pressButton, selectOption } from '../support/locators';
-import { getVisitTile, startDrag } from '../support/scheduleActions';
+import {
+  getTab,
+  pressButton,
+  pressButtonContaining,
+  selectOption,
+} from '../support/locators';
+import {
+  getVisitTile,
+  recordScheduledVisit,
+  startDrag,
+} from '../support/scheduleActions';
 import { parseTime, scheduleVisit } from '../support/scheduleData';
-import { updateVisit } from '../support/serverWrites';
+import { setStaffActive, updateVisit } from '../support/serverWrites';
+import { waitUntilCached } from '../support/syncActions';
 import { startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
 import {
@@ -127,6 +137,70 @@ defineScreenshots('visit form', async ({ station, openDevice, capture, t }) => {
   await refusalBanner.click();
   await capture(page, 'visit-queued-conflict');
 });
+
+defineScreenshots(
+  'refused visits',
+  async ({ station, openDevice, capture, t }) => {
+    const colleague = await station.addStaff('高木 遥');
+    const patient = await station.createPatient({ name: '伊藤 茂' });
+    const visit = await scheduleVisit(station, '山田 花子', '13:00');
+    const { page, setOnline } = await openDevice(
+      station.nurse,
+      startClockAt(parseTime('10:00')),
+    );
+    await waitUntilCached(page, patient);
+    await openSchedule(page, t('common.tabs.Schedule'));
+    await selectOption(page, t('schedule.scope.all'));
+    await page.getByText('高木').first().waitFor();
+    await setOnline(false);
+    await getVisitTile(page, '山田 花子').click();
+    await selectOption(page, '30');
+    await pressButton(page, t('common.save'));
+    await pressButton(page, t('schedule.addVisit'));
+    await pressButtonContaining(page, t('schedule.form.patientPlaceholder'));
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: '伊藤 茂' })
+      .click();
+    await pressButtonContaining(page, '佐藤 美咲');
+    await pressButton(page, /^高木 遥/);
+    await pressButton(page, t('common.save'));
+    await recordScheduledVisit(page, '伊藤 茂', t);
+    await setStaffActive(station, colleague, false);
+    await station.submitRecord(visit, {}, station.admin);
+    await setOnline(true);
+
+    await pressButton(page, t('schedule.refused', { name: '山田 花子' }));
+    await page.getByText(t('schedule.form.recordedNote')).waitFor();
+    await capture(page, 'visit-refused-recorded');
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('schedule.refused', { name: '伊藤 茂' }));
+    await capture(page, 'visit-refused-with-record');
+  },
+);
+
+defineScreenshots(
+  'reassignment without visits',
+  async ({ station, openDevice, capture, t }) => {
+    const colleague = await station.addStaff('高木 遥');
+    const visit = await scheduleVisit(station, '山田 花子', '13:00');
+    await scheduleVisit(station, '伊藤 茂', '15:00', {
+      staffId: colleague.profile.id,
+    });
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(parseTime('12:25')),
+    );
+    await openSchedule(page, t('common.tabs.Schedule'));
+    await pressButton(page, t('schedule.reassign.title'));
+    await selectOption(page, '中村 恵');
+    await updateVisit(station.admin, visit, { status: 'cancelled' });
+    await page
+      .getByText(t('schedule.reassign.noVisitsLeft', { name: '佐藤 美咲' }))
+      .waitFor();
+    await capture(page, 'schedule-reassign-no-visits');
+  },
+);
 
 defineScreenshots(
   'future visits',

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { applyBilling, submitRecord, typeBody } from './editorActions';
 import { pressButton, selectOption } from './locators';
+import { translateToJapanese } from './translation';
 
 /** Returns the schedule's tile of the visit to `patientName`. */
 export function getVisitTile(page: Page, patientName: string) {
@@ -48,4 +50,18 @@ export async function fillNewVisit(
     .getByRole('button', { name: patientName })
     .click();
   await selectStartTime(page, time);
+}
+
+/** Submits a record of the visit to `patientName`, from the schedule back to the schedule. */
+export async function recordScheduledVisit(
+  page: Page,
+  patientName: string,
+  t = translateToJapanese,
+) {
+  await getVisitTile(page, patientName).click();
+  await pressButton(page, t('schedule.form.openRecord'));
+  await typeBody(page, '状態は安定。', t);
+  await applyBilling(page, t);
+  await submitRecord(page, t);
+  await pressButton(page, t('common.back'));
 }

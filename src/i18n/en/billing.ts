@@ -192,6 +192,8 @@ export const billing: typeof source = {
     confirm: 'Confirm this record',
     confirmFlagged: 'Confirm despite the flags',
     locked: 'Confirmed. Changing the billing reopens it',
+    openVisit: 'Open the scheduled visit',
+    plannedMinutes: '{{minutes}} min planned',
     openRecord: 'Open the visit record',
     openPatient: 'Open the patient and instructions',
   },

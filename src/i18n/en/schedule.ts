@@ -52,7 +52,8 @@ export const schedule: typeof source = {
     scope: 'Apply to',
     openRecord: 'Open record',
     openPatient: 'Patient details',
-    recordedNote: 'A recorded visit cannot be changed.',
+    recordedNote:
+      'A recorded visit cannot be moved or cancelled. An admin can correct its duration and type.',
   },
   series: {
     single: 'This visit',
@@ -72,6 +73,12 @@ export const schedule: typeof source = {
     confirm: 'Restore',
     done: 'Visit restored',
   },
+  correction: {
+    action: 'Correct duration or type',
+    message:
+      'The billed items stay as they are, so check them in Billing review afterwards. A confirmed record needs confirming again.',
+    done: 'Visit corrected',
+  },
   keep: 'Leave as it is',
   stale: {
     title: 'The visit has changed',
@@ -88,6 +95,7 @@ export const schedule: typeof source = {
     from: 'From',
     to: 'To',
     empty: 'There are no visits to reassign on this day.',
+    noVisitsLeft: '{{name}} no longer has visits to reassign.',
     noColleague: 'There is no colleague to take them yet.',
     note: 'Recorded and cancelled visits stay as they are.',
     confirm: 'Reassign visits ({{value}})',

@@ -188,6 +188,8 @@ export const billing = {
     confirm: 'この記録を確定する',
     confirmFlagged: '指摘のまま確定する',
     locked: '確定済み。変更すると未確定に戻ります',
+    openVisit: '訪問の予定を開く',
+    plannedMinutes: '予定{{minutes}}分',
     openRecord: '訪問記録を開く',
     openPatient: '利用者情報・指示書を開く',
   },

@@ -50,7 +50,8 @@ export const schedule = {
     scope: '変更する範囲',
     openRecord: '記録を開く',
     openPatient: '利用者の情報',
-    recordedNote: '記録済みの訪問は変更できません。',
+    recordedNote:
+      '記録済みの訪問は、移動やキャンセルができません。所要時間と種類は管理者が修正できます。',
   },
   series: {
     single: 'この回のみ',
@@ -69,6 +70,12 @@ export const schedule = {
     confirm: '予定に戻す',
     done: '予定に戻しました',
   },
+  correction: {
+    action: '所要時間・種類を修正',
+    message:
+      '算定項目は自動では変わりません。修正後に「算定の確認」で見直してください。確定済みの記録は未確定に戻ります。',
+    done: '訪問を修正しました',
+  },
   keep: 'そのままにする',
   stale: {
     title: '予定が更新されています',
@@ -85,6 +92,7 @@ export const schedule = {
     from: '交代する職員',
     to: '引き継ぐ職員',
     empty: 'この日に交代できる訪問はありません。',
+    noVisitsLeft: '{{name}}さんの交代できる訪問はなくなりました。',
     noColleague: '引き継げる職員がまだいません。',
     note: '記録済みとキャンセルの訪問はそのまま残ります。',
     confirm: '{{value}}件を引き継ぐ',

@@ -67,15 +67,14 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
   const isReachable = useIsServerReachable();
   const visitsQuery = useVisits({ from: date, to: date });
   const batchUpdate = useBatchUpdateVisits();
-  const [selectedSourceId, setSourceId] = useState(profile.id);
+  const [selectedSourceId, setSourceId] = useState<string>();
   const [selectedTargetId, setTargetId] = useState<string>();
 
   const openVisits = (visitsQuery.data ?? []).filter(isVisitOpen);
   const sourceIds = listScheduledStaffIds(profile.id, staff, openVisits).filter(
     id => openVisits.some(visit => visit.staffId === id),
   );
-  const sourceId =
-    sourceIds.find(id => id === selectedSourceId) ?? sourceIds[0];
+  const sourceId = selectedSourceId ?? sourceIds[0];
   const targetIds = staff
     .filter(({ id, active }) => active && id !== sourceId)
     .map(({ id }) => id);
@@ -87,6 +86,12 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
     value: id,
     label: getStaffName(id),
   });
+
+  /** Also fixes a default source, so that a live update cannot replace it with another person. */
+  function selectTarget(id: string): void {
+    setSourceId(sourceId);
+    setTargetId(id);
+  }
 
   function reassignVisits(name: string): void {
     batchUpdate.mutate(visits.map(toBatchItem), {
@@ -104,7 +109,7 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
     if (visitsQuery.isPartial) {
       return <QueryPlaceholder query={visitsQuery} />;
     }
-    if (!sourceId) {
+    if (!sourceId || sourceIds.length === 0) {
       return <Banner tone="neutral" message={t('schedule.reassign.empty')} />;
     }
     return (
@@ -129,10 +134,18 @@ export function ReassignDaySheet({ date, onClose }: Props): ReactElement {
             label={t('schedule.reassign.to')}
             options={targetIds.map(toOption)}
             value={targetId}
-            onChange={setTargetId}
+            onChange={selectTarget}
           />
         </FieldFrame>
-        <ReassignedVisits visits={visits} />
+        {visits.length > 0 ? (
+          <ReassignedVisits visits={visits} />
+        ) : (
+          <Banner
+            message={t('schedule.reassign.noVisitsLeft', {
+              name: getStaffName(sourceId),
+            })}
+          />
+        )}
       </>
     );
   }

@@ -15,6 +15,11 @@ export interface VisitConflict {
 
 export type ConflictChoice = 'mine' | 'stored';
 
+/** A recorded visit takes only a correction, which is made knowing that it is recorded. */
+function canKeepChange({ visit, storedVisit }: VisitConflict): boolean {
+  return storedVisit.status !== 'recorded' || visit.status === 'recorded';
+}
+
 export function VisitComparison({
   visit,
   storedVisit,
@@ -25,9 +30,9 @@ export function VisitComparison({
       <Banner
         tone="info"
         message={t(
-          storedVisit.status === 'recorded'
-            ? 'schedule.stale.recordedMessage'
-            : 'schedule.stale.message',
+          canKeepChange({ visit, storedVisit })
+            ? 'schedule.stale.message'
+            : 'schedule.stale.recordedMessage',
         )}
       />
       <SectionTitle title={t('schedule.stale.current')} />
@@ -38,14 +43,13 @@ export function VisitComparison({
   );
 }
 
-interface ActionsProps {
-  storedVisit: Visit;
+interface ActionsProps extends VisitConflict {
   onChoose(choice: ConflictChoice): void;
 }
 
 export function ConflictActions({
-  storedVisit,
   onChoose,
+  ...conflict
 }: ActionsProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -54,7 +58,7 @@ export function ConflictActions({
         label={t('schedule.stale.keepCurrent')}
         onPress={() => onChoose('stored')}
       />
-      {storedVisit.status !== 'recorded' && (
+      {canKeepChange(conflict) && (
         <Button
           label={t('schedule.stale.keepMine')}
           variant="secondary"

@@ -96,10 +96,7 @@ export function useVisitEdit(): {
       title={t('schedule.stale.title')}
       onClose={() => prompt.resolve(undefined)}
       footer={
-        <ConflictActions
-          storedVisit={prompt.question.storedVisit}
-          onChoose={prompt.resolve}
-        />
+        <ConflictActions {...prompt.question} onChoose={prompt.resolve} />
       }
     >
       <VisitComparison {...prompt.question} />

@@ -138,6 +138,18 @@ export function RecordReview({ reviewed, onClose }: Props): ReactElement {
           <BillingFactsCard facts={record.billingFacts} />
           <RowsCard>
             <ListRow
+              title={t('billing.record.openVisit')}
+              subtitle={joinParts(
+                t('billing.record.plannedMinutes', {
+                  minutes: record.plannedMinutes,
+                }),
+                t(`common.visitType.${record.visitType}`),
+              )}
+              onPress={() =>
+                navigation.navigate('VisitForm', { visitId: record.visitId })
+              }
+            />
+            <ListRow
               title={t('billing.record.openRecord')}
               onPress={() =>
                 navigation.navigate('RecordDetail', {

@@ -79,7 +79,7 @@ interface Props {
   header: ReactNode;
   notice: ReactNode;
   saveEdit: SaveEdit;
-  onCancelVisit(): void;
+  onCancelVisit?(): void;
 }
 
 export function EditVisitForm({

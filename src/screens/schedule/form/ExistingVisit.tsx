@@ -14,6 +14,7 @@ import { ClosedVisitView } from './ClosedVisitView';
 import { EditVisitForm } from './EditVisitForm';
 import { QueuedConflictView, RefusalNotice } from './RefusedWrite';
 import { StatusChangeSheet } from './StatusChangeSheet';
+import { VisitCorrectionSheet } from './VisitCorrectionSheet';
 
 /** Chooses the view that fits the visit's state. */
 export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
@@ -23,12 +24,16 @@ export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
   const visit = visitQuery.data;
   const refusal = useVisitRefusal(visitId);
   // A conflict that this screen's own save causes goes to `conflictSheet`, which keeps the form's input.
-  const [wasRefusedOnOpen] = useState(refusal !== undefined);
+  const [refusalOnOpen] = useState(refusal);
+  // A refused new visit blocks its queued record, which already makes it look recorded. Saving
+  // removes the refusal before the form closes.
+  const blocksRecord = (refusal ?? refusalOnOpen)?.isDiscardable === false;
   const { saveEdit, conflictSheet } = useVisitEdit();
   const [statusSheetVisit, setStatusSheetVisit] = useState<Visit>();
+  const [correctionSheetVisit, setCorrectionSheetVisit] = useState<Visit>();
 
   function renderView(): ReactElement {
-    if (wasRefusedOnOpen && refusal?.storedVisit) {
+    if (refusalOnOpen && refusal?.storedVisit) {
       return (
         <QueuedConflictView
           visit={refusal.visit}
@@ -53,14 +58,18 @@ export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
     const notice = refusal && <RefusalNotice refusal={refusal} />;
     const viewProps = { visit, header, notice };
     const openStatusSheet = (): void => setStatusSheetVisit(visit);
-    return isVisitOpen(visit) ? (
+    return isVisitOpen(visit) || blocksRecord ? (
       <EditVisitForm
         {...viewProps}
         saveEdit={saveEdit}
-        onCancelVisit={openStatusSheet}
+        onCancelVisit={isVisitOpen(visit) ? openStatusSheet : undefined}
       />
     ) : (
-      <ClosedVisitView {...viewProps} onRestore={openStatusSheet} />
+      <ClosedVisitView
+        {...viewProps}
+        onRestore={openStatusSheet}
+        onCorrect={() => setCorrectionSheetVisit(visit)}
+      />
     );
   }
 
@@ -72,6 +81,13 @@ export function ExistingVisit({ visitId }: { visitId: string }): ReactElement {
           visit={statusSheetVisit}
           saveEdit={saveEdit}
           onClose={() => setStatusSheetVisit(undefined)}
+        />
+      )}
+      {correctionSheetVisit && (
+        <VisitCorrectionSheet
+          visit={correctionSheetVisit}
+          saveEdit={saveEdit}
+          onClose={() => setCorrectionSheetVisit(undefined)}
         />
       )}
       {conflictSheet}

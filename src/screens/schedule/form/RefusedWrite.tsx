@@ -75,6 +75,7 @@ export function QueuedConflictView({
       </ScreenBody>
       <ScreenFooter>
         <ConflictActions
+          visit={visit}
           storedVisit={storedVisit}
           onChoose={choice =>
             choice === 'mine' ? resendWrite() : discardWrite()

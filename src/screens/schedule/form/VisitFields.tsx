@@ -6,13 +6,11 @@ import { DurationField } from './DurationField';
 import { StaffField } from './StaffField';
 import { StartField } from './StartField';
 
-/** The fields that a new and an existing visit share. */
-export function VisitFields(): ReactElement {
+/** The fields that decide a visit's fees. */
+export function DurationAndTypeFields(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <StaffField />
-      <StartField />
       <DurationField />
       <FormChipField
         name="visitType"
@@ -22,6 +20,17 @@ export function VisitFields(): ReactElement {
           label: t(`common.visitType.${value}`),
         }))}
       />
+    </>
+  );
+}
+
+/** The fields that a new and an existing visit share. */
+export function VisitFields(): ReactElement {
+  return (
+    <>
+      <StaffField />
+      <StartField />
+      <DurationAndTypeFields />
     </>
   );
 }
