@@ -172,6 +172,9 @@ defineScreenshots(
 
     await pressButton(page, t('schedule.refused', { name: '山田 花子' }));
     await page.getByText(t('schedule.form.recordedNote')).waitFor();
+    await page
+      .getByText(t('editor.outcome.submitted.queued'))
+      .waitFor({ state: 'hidden' });
     await capture(page, 'visit-refused-recorded');
     await pressButton(page, t('common.back'));
     await pressButton(page, t('schedule.refused', { name: '伊藤 茂' }));
