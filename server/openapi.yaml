@@ -501,6 +501,10 @@ paths:
       operationId: updateVisit
       tags: [visits]
       summary: Move, reassign, cancel or restore a visit
+      description: >-
+        Once the visit has a submitted record, a new `durationMin` or `visitType` gets
+        `visit_recorded`, unless an admin sends `status: recorded`. That correction makes the visit's
+        records unconfirmed and increments their versions.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'

@@ -3,11 +3,11 @@ import { expect } from '../support/fixtures';
 import { parseTime } from '../support/scheduleData';
 import { startClockAt } from '../support/time';
 import { defineScreenshots } from './capture';
-import { createCrowdedDay, createNurseDay } from './sampleSchedules';
+import { createEdgeCaseDay, createNurseDay } from './sampleSchedules';
 
 defineScreenshots('home', async ({ station, openDevice, capture, t }) => {
   await createNurseDay(station);
-  await createCrowdedDay(station);
+  await createEdgeCaseDay(station);
   const { page, setOnline } = await openDevice(
     station.nurse,
     startClockAt(parseTime('12:25')),

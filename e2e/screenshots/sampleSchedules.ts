@@ -78,9 +78,6 @@ export async function createEdgeCaseDay(station: Station) {
   });
 }
 
-/** @deprecated Use `createEdgeCaseDay`. */
-export const createCrowdedDay = createEdgeCaseDay;
-
 /** Brings the agency to 10 staff, and gives each but the nurse 33 visits in the week. */
 export async function createAllStaffWeek(station: Station) {
   const colleagues = await Promise.all(
