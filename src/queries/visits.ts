@@ -226,7 +226,7 @@ export function useBatchUpdateVisits(): UseMutationResult<
           }),
         ),
       );
-      await account.refresher.applyReceipt({ type: 'visits', visits });
+      await account.refresher.applyWriteResult({ type: 'visits', visits });
       return visits;
     },
   });

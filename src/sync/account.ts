@@ -82,7 +82,7 @@ export class Account {
       clock,
       workStore,
       sendItem: item => sendItem(this.api, this.photoStore, item),
-      storeReceipt: receipt => this.refresher.applyReceipt(receipt),
+      storeWriteResult: result => this.refresher.applyWriteResult(result),
       checkReachability: () => this.connectivity.checkReachability(),
       onStorageError,
     });

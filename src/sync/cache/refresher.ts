@@ -1,11 +1,11 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { isTransientError } from '../../api/errors';
 import type { Clock } from '../../services/types';
-import type { Receipt } from '../outbox/requests';
+import type { WriteResult } from '../outbox/requests';
 import type { WorkStore } from '../workStore';
 import { isAffected, type Change } from './changes';
 import type { QueryDefinition } from './queries';
-import { listReceiptChanges, storeReceipt } from './receipts';
+import { listWriteResultChanges, storeWriteResult } from './writeResults';
 import {
   listPatientQueries,
   listReferenceQueries,
@@ -58,14 +58,14 @@ export class Refresher {
   }
 
   /** Updates the cache from the server's answer to a write, then refetches what the write affects. */
-  async applyReceipt(receipt: Receipt): Promise<void> {
+  async applyWriteResult(result: WriteResult): Promise<void> {
     const { cache } = this.options;
-    const changes = listReceiptChanges(receipt);
-    // A response that is already on its way would overwrite the receipt with older data.
+    const changes = listWriteResultChanges(result);
+    // A response that is already on its way would overwrite `result` with older data.
     await cache.queryClient.cancelQueries({
       predicate: this.matchChanges(changes),
     });
-    storeReceipt(this.options, receipt);
+    storeWriteResult(this.options, result);
     changes.forEach(change => this.reportChange(change));
     await cache.waitUntilWritten();
   }

@@ -33,18 +33,21 @@ export function waitForOutcome(
   write: OutboxItem,
 ): Promise<Outcome> {
   return new Promise(resolve => {
-    const timer = setTimeout(() => settle('queued'), OUTCOME_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => resolveOutcome('queued'),
+      OUTCOME_TIMEOUT_MS,
+    );
     const unsubscribe = work.subscribe(checkOutcome);
     checkOutcome();
 
     function checkOutcome(): void {
       const outcome = getOutcome(work.getValue().items, write);
       if (outcome) {
-        settle(outcome);
+        resolveOutcome(outcome);
       }
     }
 
-    function settle(outcome: Outcome): void {
+    function resolveOutcome(outcome: Outcome): void {
       clearTimeout(timer);
       unsubscribe();
       resolve(outcome);

@@ -6,7 +6,7 @@ import type { PhotoStore } from '../photoStore';
 import { UNSAVED_VERSION, type OutboxItem, type PhotoItem } from './item';
 
 /** What the server stored for an item. */
-export type Receipt =
+export type WriteResult =
   | { type: 'visits'; visits: Visit[] }
   | { type: 'record'; record: VisitRecord; visit: Visit }
   | { type: 'photo'; item: PhotoItem; photo: Photo | undefined };
@@ -52,7 +52,7 @@ export async function sendItem(
   api: ApiClient,
   photoStore: PhotoStore,
   item: OutboxItem,
-): Promise<Receipt> {
+): Promise<WriteResult> {
   const header = { 'Idempotency-Key': item.id };
   switch (item.kind) {
     case 'createVisit': {
@@ -89,12 +89,12 @@ export async function sendItem(
 }
 
 /** Returns the version that the server gave the item's own visit or record. */
-export function getReceiptVersion(receipt: Receipt): number | undefined {
-  switch (receipt.type) {
+export function getWriteResultVersion(result: WriteResult): number | undefined {
+  switch (result.type) {
     case 'visits':
-      return receipt.visits[0]?.version;
+      return result.visits[0]?.version;
     case 'record':
-      return receipt.record.version;
+      return result.record.version;
     case 'photo':
       return undefined;
   }

@@ -4,7 +4,7 @@ import { Observable } from '../observable';
 import type { WorkStore } from '../workStore';
 import { getResourceId, type OutboxItem } from './item';
 import { listUnblockedItems } from './ordering';
-import { getReceiptVersion, type Receipt } from './requests';
+import { getWriteResultVersion, type WriteResult } from './requests';
 import { applyFailure, getRetryDelayMs } from './retryPolicy';
 
 const MAX_REQUEST_COUNT = 6;
@@ -14,9 +14,9 @@ const MAX_UPLOAD_COUNT = 1;
 export interface SenderOptions {
   clock: Clock;
   workStore: WorkStore;
-  sendItem(item: OutboxItem): Promise<Receipt>;
+  sendItem(item: OutboxItem): Promise<WriteResult>;
   /** Runs before the item is removed, so that no screen sees the write vanish. */
-  storeReceipt(receipt: Receipt): Promise<void>;
+  storeWriteResult(result: WriteResult): Promise<void>;
   checkReachability(): Promise<boolean>;
   onStorageError(error: StorageError): void;
 }
@@ -91,7 +91,7 @@ export class Sender {
     this.inFlightItems.set(getResourceId(item), item);
     try {
       await this.options.sendItem(item).then(
-        receipt => this.completeItem(item, receipt),
+        result => this.completeItem(item, result),
         error => this.failItem(item, error),
       );
     } catch (cause) {
@@ -108,13 +108,13 @@ export class Sender {
 
   private async completeItem(
     item: OutboxItem,
-    receipt: Receipt,
+    result: WriteResult,
   ): Promise<void> {
     if (this.isRunning) {
-      await this.options.storeReceipt(receipt);
+      await this.options.storeWriteResult(result);
       await this.options.workStore.completeItem(
         item,
-        getReceiptVersion(receipt),
+        getWriteResultVersion(result),
       );
     }
   }

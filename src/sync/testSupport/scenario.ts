@@ -10,12 +10,12 @@ export const INVALID_BODY = createErrorReply(422, 'validation_failed', {
   fieldErrors: { body: 'too_long' },
 });
 const START_TIME = '2027-01-13T12:00:00+09:00';
-const SETTLE_ROUND_COUNT = 10;
+const TIMER_FLUSH_COUNT = 10;
 
 /** Advances the fake clock, and lets the requests that start meanwhile finish. */
 export async function advanceTime(durationMs: number = 0): Promise<void> {
   await jest.advanceTimersByTimeAsync(durationMs);
-  for (let index = 0; index < SETTLE_ROUND_COUNT; index++) {
+  for (let index = 0; index < TIMER_FLUSH_COUNT; index++) {
     await jest.advanceTimersByTimeAsync(0);
   }
 }

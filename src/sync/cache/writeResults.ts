@@ -8,7 +8,7 @@ import type {
 import { getMonth, getTokyoDate } from '../../domain/calendar';
 import { addBilledRecord } from '../outbox/billingOverlay';
 import { getVisitStatus, sortPhotos, upsertById } from '../outbox/overlay';
-import type { Receipt } from '../outbox/requests';
+import type { WriteResult } from '../outbox/requests';
 import type { Change } from './changes';
 import type { ResourceKey } from './queries';
 import type { CacheContext } from './scope';
@@ -82,7 +82,7 @@ function storeRecord(
   visit: Visit,
 ): void {
   updateRecords(context, visit, record.id, records => {
-    // Photos have their own receipts, which may have arrived first.
+    // Photos have their own write results, which may have arrived first.
     const { photos } = records.find(({ id }) => id === record.id) ?? record;
     return upsertNewer(records, { ...record, photos });
   });
@@ -103,18 +103,21 @@ function storeRecord(
   );
 }
 
-export function storeReceipt(context: CacheContext, receipt: Receipt): void {
-  switch (receipt.type) {
+export function storeWriteResult(
+  context: CacheContext,
+  result: WriteResult,
+): void {
+  switch (result.type) {
     case 'visits':
-      receipt.visits.forEach(visit =>
+      result.visits.forEach(visit =>
         updateVisits(context, visit, visits => upsertNewer(visits, visit)),
       );
       break;
     case 'record':
-      storeRecord(context, receipt.record, receipt.visit);
+      storeRecord(context, result.record, result.visit);
       break;
     case 'photo': {
-      const { item, photo } = receipt;
+      const { item, photo } = result;
       updateRecords(context, item.visit, item.recordId, records =>
         records.map(record =>
           record.id === item.recordId
@@ -131,16 +134,16 @@ export function storeReceipt(context: CacheContext, receipt: Receipt): void {
   }
 }
 
-export function listReceiptChanges(receipt: Receipt): Change[] {
-  switch (receipt.type) {
+export function listWriteResultChanges(result: WriteResult): Change[] {
+  switch (result.type) {
     case 'visits':
-      return receipt.visits.map(({ patientId }) => ({
+      return result.visits.map(({ patientId }) => ({
         type: 'visit',
         patientId,
       }));
     case 'record':
-      return [{ type: 'record', patientId: receipt.visit.patientId }];
+      return [{ type: 'record', patientId: result.visit.patientId }];
     case 'photo':
-      return [{ type: 'record', patientId: receipt.item.visit.patientId }];
+      return [{ type: 'record', patientId: result.item.visit.patientId }];
   }
 }
