@@ -32,12 +32,15 @@ function getSectionOffset(
 export function useSectionScroll(): SectionScroll {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const requestedName = useRef<SectionName>('vitals');
+  /** How close the page has come to the requested section's offset since the jump. */
+  const minDistance = useRef(0);
   const [heights] = useState(() => new Map<SectionName, number>());
   const [activeName, setActiveName] = useState<SectionName>('vitals');
 
   const jumpToSection = useCallback(
     (name: SectionName) => {
       requestedName.current = name;
+      minDistance.current = Infinity;
       setActiveName(name);
       scrollRef.current?.scrollTo({ y: getSectionOffset(heights, name) });
     },
@@ -47,13 +50,25 @@ export function useSectionScroll(): SectionScroll {
   function trackScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const readingMargin = layoutMeasurement.height / 6;
+    const distance = Math.abs(
+      getSectionOffset(heights, requestedName.current) - contentOffset.y,
+    );
+    minDistance.current = Math.min(minDistance.current, distance);
+    // A section that grows moves the page's end, so the requested one stays active until the user scrolls away.
+    if (
+      activeName === requestedName.current &&
+      distance - minDistance.current < readingMargin
+    ) {
+      return;
+    }
     const maxOffset = contentSize.height - layoutMeasurement.height;
     // The last sections cannot reach the top, so several can share the page's end.
     const isAtSection = (name: SectionName): boolean =>
       Math.abs(
         Math.min(getSectionOffset(heights, name), maxOffset) - contentOffset.y,
       ) < OFFSET_TOLERANCE;
-    const readingLine = contentOffset.y + layoutMeasurement.height / 6;
+    const readingLine = contentOffset.y + readingMargin;
     const sectionsAbove = SECTION_NAMES.filter(
       name => getSectionOffset(heights, name) <= readingLine,
     );
