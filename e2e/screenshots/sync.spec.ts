@@ -1,6 +1,6 @@
 import type { Visit } from '../../src/api/schema.generated';
 import { openSetting } from '../support/accountActions';
-import { listStorageKeys } from '../support/deviceControls';
+import { corruptStoredValue, listStorageKeys } from '../support/deviceControls';
 import {
   applyBilling,
   openVisit,
@@ -87,3 +87,27 @@ defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
   await getButton(page, t('auth.signOut')).click();
   await capture(page, 'sync-sign-out-unsent');
 });
+
+defineScreenshots(
+  'unreadable work',
+  async ({ station, openDevice, capture, t }) => {
+    const { page, setOnline } = await openDevice(station.nurse);
+    await waitUntilCached(page);
+    for (const name of ['draft/unreadable', 'outbox/unreadable']) {
+      await corruptStoredValue(
+        page,
+        `staff/${station.nurse.profile.id}/${name}`,
+      );
+    }
+    await setOnline(false);
+    await page.reload();
+
+    await expect(getButton(page, t('sync.unreadable.erase'))).toBeVisible();
+    await capture(page, 'startup-unreadable');
+    await getButton(page, t('auth.lock.signIn')).click();
+    await expect(page.getByText(t('auth.lock.offline'))).toBeVisible();
+    await capture(page, 'startup-sign-in-offline');
+    await getButton(page, t('sync.unreadable.erase')).click();
+    await capture(page, 'startup-erase-unreadable');
+  },
+);

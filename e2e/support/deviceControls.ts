@@ -50,3 +50,19 @@ export function setStorageFailing(page: Page, isFailing: boolean) {
     window.standIns.failsStorageWrites = value;
   }, isFailing);
 }
+
+/** Overwrites the stored value of `key` with bytes that do not decrypt. */
+export function corruptStoredValue(page: Page, key: string) {
+  return page.evaluate(
+    storageKey =>
+      new Promise<void>(resolve => {
+        const request = indexedDB.open('storage');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('values', 'readwrite');
+          transaction.objectStore('values').put('AAAA', storageKey);
+          transaction.oncomplete = () => resolve(request.result.close());
+        };
+      }),
+    key,
+  );
+}

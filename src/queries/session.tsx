@@ -19,7 +19,11 @@ import { Session, type SessionState } from '../sync/session';
 
 interface SessionValue extends Pick<
   Session,
-  'signIn' | 'refreshProfile' | 'signOut' | 'expireSession'
+  | 'signIn'
+  | 'refreshProfile'
+  | 'signOut'
+  | 'expireSession'
+  | 'eraseUnreadableWork'
 > {
   state: SessionState;
 }
@@ -42,8 +46,21 @@ export function SessionProvider({
   const state = useObservable(session.state);
   const account = state.status === 'signedIn' ? state.account : undefined;
   const value = useMemo(() => {
-    const { signIn, refreshProfile, signOut, expireSession } = session;
-    return { state, signIn, refreshProfile, signOut, expireSession };
+    const {
+      signIn,
+      refreshProfile,
+      signOut,
+      expireSession,
+      eraseUnreadableWork,
+    } = session;
+    return {
+      state,
+      signIn,
+      refreshProfile,
+      signOut,
+      expireSession,
+      eraseUnreadableWork,
+    };
   }, [session, state]);
 
   useEffect(() => {

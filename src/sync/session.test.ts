@@ -120,3 +120,43 @@ describe('after 401 deactivated', () => {
     );
   });
 });
+
+describe('with an unreadable value', () => {
+  beforeEach(async () => {
+    await scenario.setOnline(false);
+    await scenario.submitRecord('readable');
+  });
+
+  test.each([
+    ['draft/visit/nurse', { draftCount: 1, itemCount: 0 }],
+    ['outbox/item', { draftCount: 0, itemCount: 1 }],
+    ['journal', { draftCount: 0, itemCount: 1 }],
+  ])('the failure counts %s', async (name, expected) => {
+    scenario.phone.values.set(`staff/nurse/${name}`, 'AAAA');
+
+    await scenario.restartApp();
+
+    expect(getState()).toMatchObject({ status: 'failed', error: expected });
+  });
+
+  test('erasing it resumes offline with the readable work', async () => {
+    scenario.phone.values.set('staff/nurse/outbox/item', 'AAAA');
+    await scenario.restartApp();
+
+    await scenario.phone.session.eraseUnreadableWork();
+
+    expect(scenario.phone.work.items).toMatchObject([
+      { body: { body: 'readable' } },
+    ]);
+  });
+
+  test("erasing it leaves a colleague's values", async () => {
+    scenario.phone.values.set('staff/nurse/outbox/item', 'AAAA');
+    scenario.phone.values.set('staff/colleague/outbox/item', 'AAAA');
+    await scenario.restartApp();
+
+    await scenario.phone.session.eraseUnreadableWork();
+
+    expect(listKeys('outbox/item')).toEqual(['staff/colleague/outbox/item']);
+  });
+});

@@ -20,7 +20,7 @@ import {
   openEncryptedStorage,
 } from './storage/encryptedStorage';
 import { TaskQueue } from './taskQueue';
-import { loadWorkStore, type Work } from './workStore';
+import { listUnreadableNames, loadWorkStore, type Work } from './workStore';
 
 export type SessionState =
   | { status: 'loading' }
@@ -83,6 +83,17 @@ export class Session {
     this.runTransition(() => {
       this.revokeToken();
       return this.endSession();
+    });
+
+  /** After an `UnreadableWorkError`, erases this person's values that do not decrypt, and resumes with the rest. Works offline. */
+  readonly eraseUnreadableWork = (): Promise<void> =>
+    this.runTransition(async () => {
+      const { staffId } = this.stored;
+      if (staffId) {
+        const storage = await openEncryptedStorage(this.services, staffId);
+        await storage.removeValues(await listUnreadableNames(storage));
+      }
+      return this.resumeSession();
     });
 
   /** Ends background work, as when the app's root unmounts. `refreshProfile` starts it again. */

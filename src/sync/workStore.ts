@@ -7,8 +7,8 @@ import {
   listResourceItems,
   type OutboxItem,
 } from './outbox/item';
-import type { EncryptedStorage } from './storage/encryptedStorage';
-import { Journal, type Changes } from './storage/journal';
+import type { EncryptedStorage, LazyValue } from './storage/encryptedStorage';
+import { Journal, JOURNAL_NAME, type Changes } from './storage/journal';
 import { TaskQueue } from './taskQueue';
 
 const ITEM_PREFIX = 'outbox/';
@@ -118,10 +118,47 @@ export class WorkStore {
   }
 }
 
-/** Rejects with a `StorageError` when any value is unreadable: that is never an empty outbox. */
-export async function loadWorkStore(
+/** Stored drafts or outbox items do not decrypt, so no retry can load them. */
+export class UnreadableWorkError extends StorageError {
+  readonly draftCount: number;
+  /** An unreadable journal counts as one item. */
+  readonly itemCount: number;
+
+  constructor(names: string[], cause: unknown) {
+    super(`decrypt work count=${names.length}`, cause);
+    this.name = 'UnreadableWorkError';
+    this.draftCount = names.filter(name =>
+      name.startsWith(DRAFT_PREFIX),
+    ).length;
+    this.itemCount = names.length - this.draftCount;
+  }
+}
+
+function isReadable(decrypt: LazyValue): boolean {
+  try {
+    decrypt();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the names of the stored drafts, outbox items and journal that do not decrypt. */
+export async function listUnreadableNames(
   storage: EncryptedStorage,
-): Promise<WorkStore> {
+): Promise<string[]> {
+  const valueMaps = await Promise.all(
+    [JOURNAL_NAME, ITEM_PREFIX, DRAFT_PREFIX].map(prefix =>
+      storage.readValues(prefix),
+    ),
+  );
+  return valueMaps
+    .flatMap(values => [...values])
+    .filter(([, decrypt]) => !isReadable(decrypt))
+    .map(([name]) => name);
+}
+
+async function readWorkStore(storage: EncryptedStorage): Promise<WorkStore> {
   const journal = new Journal(storage);
   await journal.recoverChanges();
 
@@ -135,4 +172,19 @@ export async function loadWorkStore(
     items: items.sort((first, second) => first.sequence - second.sequence),
     drafts: await readAll<Draft>(DRAFT_PREFIX),
   });
+}
+
+/**
+ * Rejects with an `UnreadableWorkError` when a value does not decrypt, and with a `StorageError`
+ * when the storage fails. Neither is ever an empty outbox.
+ */
+export async function loadWorkStore(
+  storage: EncryptedStorage,
+): Promise<WorkStore> {
+  try {
+    return await readWorkStore(storage);
+  } catch (error) {
+    const names = await listUnreadableNames(storage);
+    throw names.length > 0 ? new UnreadableWorkError(names, error) : error;
+  }
 }

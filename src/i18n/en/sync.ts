@@ -47,6 +47,15 @@ export const sync: typeof source = {
       'The unsent photo, or your change to it, will be deleted. This cannot be undone.',
     discardConfirm: 'Discard',
   },
+  unreadable: {
+    message:
+      'Some drafts or unsent changes on this phone cannot be read. The app can start once they are erased.',
+    erase: 'Erase unreadable items',
+    confirmTitle: 'Erase the unreadable items?',
+    confirmMessage:
+      'This cannot be undone, so you will need to enter them again. Readable items and your colleagues’ data stay.',
+    confirm: 'Erase and start',
+  },
   signOut: {
     title: 'Sign out?',
     message: 'The patient data on this phone will be erased.',

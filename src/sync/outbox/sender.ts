@@ -97,7 +97,7 @@ export class Sender {
     } catch (cause) {
       // The item is still queued, and its idempotency key makes another attempt harmless.
       this.options.onStorageError(
-        new StorageError(`settle item id=${item.id}`, cause),
+        new StorageError(`store outcome of item id=${item.id}`, cause),
       );
       this.scheduleRetry(item);
     }

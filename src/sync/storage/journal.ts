@@ -3,7 +3,7 @@ import type { EncryptedStorage } from './encryptedStorage';
 /** The new value of each name; null removes it. */
 export type Changes = Record<string, object | null>;
 
-const JOURNAL_NAME = 'journal';
+export const JOURNAL_NAME = 'journal';
 
 /**
  * Makes a change to several storage keys atomic. The change is first stored as one value, and is
