@@ -136,3 +136,26 @@ test.each([
     expect(screen.queryByLabelText('本文')).toBeNull();
   },
 );
+
+test('input survives a reconnect that finds the patient unassigned', async () => {
+  const { network, patient, server } = scenario;
+  await scenario.setOnline(false);
+  await renderEditor();
+  await fireEvent.changeText(screen.getByLabelText('本文'), '発赤');
+  server.patients.get(patient.id)!.assignedStaffIds = [];
+
+  network.clearFaults();
+  network.addFault('offline', new RegExp(`^GET /patients/${patient.id}$`));
+  await act(() => advanceTime(30_000));
+
+  expect(screen.getByLabelText('本文')).toHaveDisplayValue('発赤');
+});
+
+test('Submit is enabled again after the photo library fails', async () => {
+  await renderEditor();
+
+  await fireEvent.press(screen.getByRole('button', { name: '選ぶ' }));
+  await act(() => advanceTime());
+
+  expect(screen.getByRole('button', { name: '提出する' })).toBeEnabled();
+});

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/QueryScreen';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useOpenedDraft } from '../../queries/drafts';
 import { usePatient } from '../../queries/patients';
@@ -10,16 +11,18 @@ type Props = MainScreenProps<'RecordEditor'>;
 
 function EditorLoader({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const patient = usePatient(route.params.patientId);
+  const patientQuery = usePatient(route.params.patientId);
+  // An unassigned patient leaves the cache. A remounted editor would restart from the draft as first opened.
+  const patient = useLastDefined(patientQuery.data);
   const openedDraft = useOpenedDraft(route.params);
 
-  if (patient.data && openedDraft.data) {
-    return <EditorSession patient={patient.data} opened={openedDraft.data} />;
+  if (patient && openedDraft.data) {
+    return <EditorSession patient={patient} opened={openedDraft.data} />;
   }
   return (
     <QueryScreen
-      title={patient.data?.name ?? t('editor.title')}
-      query={patient.data ? openedDraft : patient}
+      title={patient?.name ?? t('editor.title')}
+      query={patient ? openedDraft : patientQuery}
     />
   );
 }
