@@ -148,6 +148,31 @@ test('a queued record conflicts with one from another device, and keeps its phot
     .toMatchObject([{ body: LOCAL_BODY, photos: [{ caption: '' }] }]);
 });
 
+test('a queued record can be submitted once the record that it conflicted with is voided', async ({
+  station,
+  visit,
+  openDevice,
+}) => {
+  const { page, setOnline } = await openDevice(station.nurse);
+  await openVisit(page);
+  await applyBilling(page);
+  await setOnline(false);
+  await typeBody(page, LOCAL_BODY);
+  await takePhoto(page);
+  await submitRecord(page);
+  const otherRecord = await station.submitRecord(visit, { body: SAVED_BODY });
+  await setOnline(true);
+  await expect(page.getByText('要確認')).toBeVisible();
+  await voidRecord(station, otherRecord);
+
+  await openVisit(page);
+  await submitRecord(page);
+
+  await expect
+    .poll(() => listVisitRecords(station, visit))
+    .toMatchObject([{ body: LOCAL_BODY, photos: [{ caption: '' }] }]);
+});
+
 for (const { state, restrictRecord, reason } of [
   {
     state: 'locked',

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { setStorageFailing } from './support/deviceControls';
 import {
   applyBilling,
@@ -14,6 +15,7 @@ import { expect, test } from './support/editorFixtures';
 import { getButton } from './support/locators';
 import { createTemplate } from './support/recordData';
 import { getVisitRecord } from './support/serverReads';
+import { waitUntilCached } from './support/syncActions';
 
 const BODY = '仙骨部に発赤あり。';
 const RESTORED_NOTICE = 'この端末の下書きを開きました';
@@ -170,4 +172,48 @@ test("New Record in the patient's detail returns to the open editor", async ({
   await submitRecord(page);
 
   await expect(page.getByText('本日の訪問')).toBeVisible();
+});
+
+test.describe('a record that was refused after an offline submit', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ station, patient, openDevice }) => {
+    const device = await openDevice(station.nurse);
+    ({ page } = device);
+    await waitUntilCached(page, patient);
+    await device.setOnline(false);
+    await recordVisit(page, BODY);
+    await page.route('**/api/records', route =>
+      route.fulfill({
+        status: 422,
+        json: { code: 'validation_failed', message: '' },
+      }),
+    );
+    await device.setOnline(true);
+    await expect(page.getByText('要確認')).toBeVisible();
+    await openVisit(page);
+  });
+
+  test('is discarded only after a confirmation', async () => {
+    await getButton(page, '戻る').click();
+    await getButton(page, '送信せずに破棄').click();
+    await expect(page.getByText('元には戻せません')).toBeVisible();
+
+    await getButton(page, '破棄する').click();
+    await expect(getBodyInput(page)).toBeHidden();
+    await openVisit(page);
+
+    await expect(getBodyInput(page)).toHaveValue('');
+  });
+
+  test('still needs the confirmation after it was kept as a draft', async () => {
+    await getButton(page, '戻る').click();
+    await getButton(page, '下書きに残す').click();
+    await expect(getBodyInput(page)).toBeHidden();
+    await openVisit(page);
+
+    await getButton(page, '戻る').click();
+
+    await expect(getButton(page, '送信せずに破棄')).toBeVisible();
+  });
 });

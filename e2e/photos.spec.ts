@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import {
   fillRecord,
+  getBodyInput,
   openVisit,
   submitRecord,
   takePhoto,
@@ -188,4 +189,39 @@ test('the viewer zooms in by double tap and out by its button', async ({
   await getButton(page, '縮小').click();
 
   await expect.poll(getScale).toBeCloseTo(1);
+});
+
+test.describe('while the library has not yet returned its photos', () => {
+  let page: Page;
+  let chooser: FileChooser;
+
+  test.beforeEach(async ({ station, openDevice }) => {
+    ({ page } = await openDevice(station.nurse));
+    await openVisit(page);
+    [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      getButton(page, '選ぶ').click(),
+    ]);
+  });
+
+  test('Submit is disabled', async () => {
+    await expect(getButton(page, '提出する')).toBeDisabled();
+  });
+
+  test('Keep as draft waits for the photos', async () => {
+    const buffer = await createPng(page, 40, 20);
+    await getButton(page, '戻る').click();
+    await expect(getButton(page, '下書きに残す')).toBeDisabled();
+
+    await chooser.setFiles({
+      name: 'photo.png',
+      mimeType: 'image/png',
+      buffer,
+    });
+    await getButton(page, '下書きに残す').click();
+    await expect(getBodyInput(page)).toBeHidden();
+    await openVisit(page);
+
+    await expect(getPhotoTile(page)).toBeVisible();
+  });
 });

@@ -4,6 +4,7 @@ import {
   applyBilling,
   getVitalValue,
   openVisit,
+  selectRecordDate,
   submitRecord,
   takePhoto,
   tapSubmit,
@@ -127,6 +128,39 @@ defineScreenshots(
   },
 );
 
+defineScreenshots(
+  'record date',
+  async ({ station, openDevice, capture, t }) => {
+    await createTodayVisit(station);
+    const { page } = await openDevice(
+      station.nurse,
+      startClockAt(getInstant(18, 0)),
+    );
+    await openVisit(page, undefined, t);
+
+    await selectRecordDate(page, getInstant(0, 0, -1), t);
+    await capture(page, 'editor-other-date');
+    await page.getByRole('button', { name: t('editor.times.date') }).click();
+    await capture(page, 'editor-date-sheet');
+  },
+);
+
+defineScreenshots(
+  'photo import',
+  async ({ station, openDevice, capture, t }) => {
+    await createTodayVisit(station);
+    const { page } = await openDevice(station.nurse);
+    await openVisit(page, undefined, t);
+
+    await Promise.all([
+      page.waitForEvent('filechooser'),
+      getButton(page, t('editor.photos.pick')).click(),
+    ]);
+    await getButton(page, t('common.back')).click();
+    await capture(page, 'editor-leave-importing');
+  },
+);
+
 defineScreenshots('photos', async ({ station, openDevice, capture, t }) => {
   await createTodayVisit(station);
   const { page } = await openDevice(station.nurse);
@@ -222,5 +256,9 @@ defineScreenshots(
     await tapSubmit(page, t);
     await page.waitForTimeout(SCROLL_TIME_MS);
     await capture(page, 'editor-refused');
+    await getButton(page, t('common.back')).click();
+    await capture(page, 'editor-leave-refused');
+    await getButton(page, t('sync.attention.discard')).click();
+    await capture(page, 'editor-discard-refused');
   },
 );

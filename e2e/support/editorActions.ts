@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getMonth, getTokyoDate, splitDate } from '../../src/domain/calendar';
 import type { VitalName } from '../../src/domain/vitals';
 import { getButton } from './locators';
+import { getToday } from './time';
 import { translateToJapanese } from './translation';
 
 /** Changes the hour of the editor's start time. */
@@ -21,6 +23,25 @@ export async function setStartHour(
     .click();
   await page
     .getByRole('button', { name: t('common.done'), exact: true })
+    .click();
+}
+
+/** Changes the record's date to that of `instant`, which is within a month of today. */
+export async function selectRecordDate(
+  page: Page,
+  instant: string,
+  t = translateToJapanese,
+) {
+  const date = getTokyoDate(instant);
+  const calendar = page.getByRole('dialog');
+  await page.getByRole('button', { name: t('editor.times.date') }).click();
+  if (getMonth(date) !== getMonth(getToday())) {
+    const direction = date < getToday() ? 'previousMonth' : 'nextMonth';
+    await getButton(calendar, t(`common.calendar.${direction}`)).click();
+  }
+  await calendar
+    .getByRole('radio')
+    .nth(splitDate(date).day - 1)
     .click();
 }
 

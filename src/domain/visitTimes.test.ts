@@ -4,8 +4,10 @@ import {
   canStartNow,
   getDefaultTimes,
   getEndAt,
+  getRescheduledTimes,
   getStartAt,
   resolveEnd,
+  shiftTimesToDate,
 } from './visitTimes';
 
 const parseTokyo = (dayAndTime: string) =>
@@ -77,4 +79,33 @@ test.each([
   expect(getEndAt(parseTokyo(startedAt), minuteOfDay)).toBe(
     parseTokyo(expected),
   );
+});
+
+test('an arrival that still fits the rescheduled visit is kept', () => {
+  const expected = { startedAt: parseTokyo('11T12:45:00'), endedAt: null };
+
+  expect(
+    getRescheduledTimes(expected, VISIT, parseTokyo('11T13:20:00')),
+  ).toEqual(expected);
+});
+
+test('an arrival on another day gives way to the rescheduled visit', () => {
+  const times = { startedAt: parseTokyo('08T13:02:00'), endedAt: null };
+
+  expect(getRescheduledTimes(times, VISIT, parseTokyo('11T13:05:00'))).toEqual({
+    startedAt: parseTokyo('11T13:05:00'),
+    endedAt: null,
+  });
+});
+
+test('times across midnight keep their duration on another date', () => {
+  const times = {
+    startedAt: parseTokyo('11T23:30:00'),
+    endedAt: parseTokyo('12T00:40:00'),
+  };
+
+  expect(shiftTimesToDate(times, '2027-01-08')).toEqual({
+    startedAt: parseTokyo('08T23:30:00'),
+    endedAt: parseTokyo('09T00:40:00'),
+  });
 });

@@ -1,6 +1,7 @@
 import type { Visit } from '../api/schema.generated';
 import {
   addMinutes,
+  countDaysBetween,
   countMinutesBetween,
   createInstant,
   getTokyoDate,
@@ -28,6 +29,14 @@ export function floorToMinute(instant: Instant): string {
   return toIsoString(Math.floor(toEpochMs(instant) / MINUTE_MS) * MINUTE_MS);
 }
 
+function isArrivalTime(visit: PlannedVisit, instant: Instant): boolean {
+  const delayMinutes = countMinutesBetween(visit.start, instant);
+  return (
+    delayMinutes >= -MAX_EARLY_ARRIVAL_MINUTES &&
+    delayMinutes <= visit.durationMin / 2
+  );
+}
+
 /**
  * A record opened from an hour before the visit to its planned midpoint starts now. One opened
  * at any other time is a write-up, and takes the planned times.
@@ -36,16 +45,57 @@ export function getDefaultTimes(
   visit: PlannedVisit,
   now: Instant,
 ): ActualTimes {
-  const delayMinutes = countMinutesBetween(visit.start, now);
-  const isArriving =
-    delayMinutes >= -MAX_EARLY_ARRIVAL_MINUTES &&
-    delayMinutes <= visit.durationMin / 2;
-  return isArriving
+  return isArrivalTime(visit, now)
     ? { startedAt: floorToMinute(now), endedAt: null }
     : {
         startedAt: toIsoString(visit.start),
         endedAt: addMinutes(visit.start, visit.durationMin),
       };
+}
+
+/** Whether `getDefaultTimes` can have given these times for `visit`. */
+export function matchesDefaultTimes(
+  { startedAt, endedAt }: ActualTimes,
+  visit: PlannedVisit,
+): boolean {
+  return endedAt === null
+    ? isArrivalTime(visit, startedAt)
+    : toEpochMs(startedAt) === toEpochMs(visit.start) &&
+        countMinutesBetween(startedAt, endedAt) === visit.durationMin;
+}
+
+export function isRescheduled(
+  previousVisit: PlannedVisit,
+  visit: PlannedVisit,
+): boolean {
+  return (
+    toEpochMs(previousVisit.start) !== toEpochMs(visit.start) ||
+    previousVisit.durationMin !== visit.durationMin
+  );
+}
+
+/** Returns the default times of a rescheduled `visit`. An arrival in `times` that still fits it is kept. */
+export function getRescheduledTimes(
+  { startedAt, endedAt }: ActualTimes,
+  visit: PlannedVisit,
+  now: Instant,
+): ActualTimes {
+  return endedAt === null && isArrivalTime(visit, startedAt)
+    ? { startedAt, endedAt }
+    : getDefaultTimes(visit, now);
+}
+
+/** Shifts both times by whole days, so that the start is on `date`. */
+export function shiftTimesToDate(
+  { startedAt, endedAt }: ActualTimes,
+  date: string,
+): ActualTimes {
+  const minuteCount =
+    countDaysBetween(getTokyoDate(startedAt), date) * MINUTES_PER_DAY;
+  return {
+    startedAt: addMinutes(startedAt, minuteCount),
+    endedAt: endedAt && addMinutes(endedAt, minuteCount),
+  };
 }
 
 /** Returns the current minute as an end, at least a minute after `startedAt`. */

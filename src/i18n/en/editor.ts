@@ -12,6 +12,8 @@ export const editor: typeof source = {
   },
   times: {
     title: 'Visit time',
+    date: 'Record date',
+    otherDate: 'Differs from the visit’s date, {{date}}',
     start: 'Start time',
     end: 'End time',
     duration: 'Duration {{duration}}',
@@ -95,6 +97,11 @@ export const editor: typeof source = {
   leave: {
     title: 'Keep what you entered?',
     message: 'A draft stays on this phone, and you can continue it from Home.',
+    importing:
+      'Photos are still being added. You can keep the draft once they are in.',
+    unsent: 'This record has not been sent',
+    discardRefused:
+      'The content and photos that could not be sent will be deleted. This cannot be undone.',
     keep: 'Keep as draft',
   },
   readOnly: {

@@ -10,6 +10,8 @@ export const editor = {
   },
   times: {
     title: '実施時間',
+    date: '実施日',
+    otherDate: '予定の{{date}}と異なる日付で記録されます',
     start: '開始時刻',
     end: '終了時刻',
     duration: '実施時間 {{duration}}',
@@ -94,6 +96,10 @@ export const editor = {
   leave: {
     title: '入力した内容を残しますか？',
     message: '下書きはこの端末に残り、ホームから続きを入力できます。',
+    importing: '写真を取り込んでいます。終わると下書きに残せます。',
+    unsent: 'この記録はまだ送信されていません',
+    discardRefused:
+      '送信できなかった記録の内容と写真を削除します。元には戻せません。',
     keep: '下書きに残す',
   },
   readOnly: {

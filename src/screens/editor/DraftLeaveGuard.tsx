@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
@@ -10,48 +11,106 @@ import type { Session } from './useEditorSession';
 
 interface Props {
   session: Session;
+  /** The draft cannot be kept until its photos are imported. */
+  isImporting: boolean;
   onKeep(): void;
 }
 
 /** Asks what to do with unsent input before the back button, Android's back button or a swipe leaves. */
 export function DraftLeaveGuard({
   session,
+  isImporting,
   onKeep,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [step, setStep] = useState<'choice' | 'confirmation'>();
   const { dirty = false } = useFormState({ subscription: { dirty: true } });
   const hasDraft = useDrafts().some(
     ({ recordId }) => recordId === session.draft.recordId,
   );
-  usePreventRemove((dirty || hasDraft) && !session.isClosing, () =>
-    setIsAsking(session.savingStatus === undefined),
+  const { holdsRefusedWrite } = session.draft;
+  const closeSheet = (): void => setStep(undefined);
+  usePreventRemove(
+    (dirty || hasDraft || isImporting) && !session.isClosing,
+    () => setStep(session.savingStatus ? undefined : 'choice'),
   );
 
-  if (!isAsking || session.isClosing) {
+  if (!step || session.isClosing) {
     return null;
+  }
+  // The confirmation replaces the sheet's content, since iOS presents one modal at a time.
+  if (step === 'confirmation') {
+    return (
+      <Sheet
+        title={t('sync.attention.discardTitle')}
+        onClose={closeSheet}
+        footer={
+          <>
+            <Button
+              variant="danger"
+              label={t('sync.attention.discardConfirm')}
+              onPress={session.discardDraft}
+            />
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={() => setStep('choice')}
+            />
+          </>
+        }
+      >
+        <Typography color="textMuted">
+          {t('editor.leave.discardRefused')}
+        </Typography>
+      </Sheet>
+    );
   }
   return (
     <Sheet
       title={t('editor.leave.title')}
-      onClose={() => setIsAsking(false)}
+      onClose={closeSheet}
       footer={
         <>
-          <Button label={t('editor.leave.keep')} onPress={onKeep} />
           <Button
-            variant="secondary"
-            label={t('common.leave.confirm')}
-            onPress={session.discardDraft}
+            label={t('editor.leave.keep')}
+            loading={isImporting}
+            onPress={onKeep}
           />
-          <Button
-            variant="link"
-            label={t('common.leave.cancel')}
-            onPress={() => setIsAsking(false)}
-          />
+          {holdsRefusedWrite ? (
+            // Discard is last, so that a double tap lands on the confirmation's Cancel.
+            <>
+              <Button
+                variant="secondary"
+                label={t('common.leave.cancel')}
+                onPress={closeSheet}
+              />
+              <Button
+                variant="link"
+                label={t('sync.attention.discard')}
+                onPress={() => setStep('confirmation')}
+              />
+            </>
+          ) : (
+            <>
+              <Button
+                variant="secondary"
+                label={t('common.leave.confirm')}
+                onPress={session.discardDraft}
+              />
+              <Button
+                variant="link"
+                label={t('common.leave.cancel')}
+                onPress={closeSheet}
+              />
+            </>
+          )}
         </>
       }
     >
-      <Typography color="textMuted">{t('editor.leave.message')}</Typography>
+      {holdsRefusedWrite && <Banner message={t('editor.leave.unsent')} />}
+      <Typography color="textMuted">
+        {t(isImporting ? 'editor.leave.importing' : 'editor.leave.message')}
+      </Typography>
     </Sheet>
   );
 }

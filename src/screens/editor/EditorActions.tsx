@@ -16,7 +16,8 @@ import type { Session } from './useEditorSession';
 interface Props {
   session: Session;
   createDraft(values: EditorValues): Draft;
-  disabled: boolean;
+  /** A save during a photo import would miss the photos. */
+  isImporting: boolean;
   /** Called when invalid fields have blocked a save. */
   onInvalid(): void;
 }
@@ -25,7 +26,7 @@ interface Props {
 export function EditorActions({
   session,
   createDraft,
-  disabled,
+  isImporting,
   onInvalid,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +63,7 @@ export function EditorActions({
             variant="secondary"
             label={t('editor.saveDraft')}
             loading={session.savingStatus === 'draft'}
-            disabled={disabled}
+            disabled={isImporting}
             onPress={saveDraft}
           />
         )}
@@ -70,12 +71,13 @@ export function EditorActions({
           icon={Send}
           label={t(isSubmitted ? 'editor.submitChanges' : 'editor.submit')}
           loading={session.savingStatus === 'submitted'}
-          disabled={disabled}
+          disabled={isImporting}
           onPress={submitRecord}
         />
       </ButtonRow>
       <DraftLeaveGuard
         session={session}
+        isImporting={isImporting}
         onKeep={() => session.keepDraft(createDraft(form.getState().values))}
       />
     </ScreenFooter>

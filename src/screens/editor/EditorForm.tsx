@@ -51,19 +51,31 @@ export function EditorForm({
   const { visit } = draft;
   const history = useEarlierRecords(draft);
   const layoutRef = useRef<EditorLayoutHandle>(null);
-  const [initialValues] = useState({ ...draft.content, photos: draft.photos });
+  const [initialValues] = useState({
+    ...draft.content,
+    photos: draft.photos,
+    hasDefaultTimes: draft.hasDefaultTimes,
+  });
   const [failureCount, setFailureCount] = useState(draft.refusal ? 1 : 0);
   const [isImporting, setIsImporting] = useState(false);
 
-  function createDraft({ photos, ...content }: EditorValues): Draft {
-    return { ...draft, content, photos, refusal: undefined };
+  function createDraft({
+    photos,
+    hasDefaultTimes,
+    ...content
+  }: EditorValues): Draft {
+    return { ...draft, content, photos, hasDefaultTimes, refusal: undefined };
   }
 
   const sections = {
     vitals: (
       <>
         {notices}
-        <TimesCard visit={visit} isSubmitted={draft.submittedAt !== null} />
+        <TimesCard
+          visit={visit}
+          initialVisit={session.draft.visit}
+          isSubmitted={draft.submittedAt !== null}
+        />
         <VitalsCard
           previousVitals={getLatestVitals(history)}
           onComplete={() => layoutRef.current?.jumpToSection('notes')}
@@ -99,7 +111,7 @@ export function EditorForm({
           <EditorActions
             session={session}
             createDraft={createDraft}
-            disabled={isImporting}
+            isImporting={isImporting}
             onInvalid={() => setFailureCount(count => count + 1)}
           />
         </Screen>

@@ -7,10 +7,15 @@ import {
   type RecordContent,
 } from '../../domain/recordContent';
 import { getEditRestriction } from '../../domain/visitRecord';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRecentRecords, useVisitRecords } from '../../queries/records';
 import { useProfile } from '../../queries/session';
 import { useVisit } from '../../queries/visits';
-import { getConflictingRecord, resolveConflict } from '../../sync/drafts/draft';
+import {
+  clearVoidedConflict,
+  getConflictingRecord,
+  resolveConflict,
+} from '../../sync/drafts/draft';
 import type { OpenedDraft } from '../../sync/drafts/recordWriter';
 import { ConflictView } from './conflict/ConflictView';
 import { EditorForm } from './EditorForm';
@@ -28,10 +33,12 @@ export function EditorSession({ patient, opened }: Props): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   const session = useEditorSession(opened.draft);
-  const visit = useVisit(session.draft.visit.id).data ?? session.draft.visit;
-  const draft = { ...session.draft, visit };
+  const visit =
+    useLastDefined(useVisit(session.draft.visit.id).data) ??
+    session.draft.visit;
   const { data: visitRecords = [] } = useVisitRecords(patient.id, visit.id);
   const { data: recentRecords = [] } = useRecentRecords(patient.id);
+  const draft = clearVoidedConflict({ ...session.draft, visit }, recentRecords);
 
   const conflictingRecord = getConflictingRecord(draft);
   const recordId = conflictingRecord?.id ?? draft.recordId;

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Visit } from '../../api/schema.generated';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CalendarSheet } from '../../components/CalendarSheet';
 import { Card } from '../../components/Card';
 import { WrapRow } from '../../components/Chip';
 import { FieldError } from '../../components/FieldFrame';
@@ -13,6 +15,7 @@ import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import {
   countMinutesBetween,
+  getTokyoDate,
   getTokyoMinuteOfDay,
 } from '../../domain/calendar';
 import {
@@ -23,119 +26,111 @@ import {
   getEndAt,
   getStartAt,
   resolveEnd,
+  shiftTimesToDate,
 } from '../../domain/visitTimes';
 import { useNow } from '../../hooks/useNow';
 import { describeFieldError } from '../../i18n/errorMessages';
-import { formatMinutes, formatTime, joinParts } from '../../i18n/formatters';
+import {
+  formatMinutes,
+  formatShortDate,
+  formatTime,
+  joinParts,
+} from '../../i18n/formatters';
 import { colors, sizes, spacing } from '../../theme';
 import { formatEnd } from './describeContent';
-import { useContentField } from './useContentField';
+import { useRecordTimes } from './useRecordTimes';
 
-interface TimeButtonProps {
+interface ValueButtonProps {
   label: string;
   text: string;
-  /** Where the sheet opens. */
-  instant: string;
-  onSelect(minuteOfDay: number): void;
+  onPress(): void;
 }
 
-function TimeButton({
-  label,
-  text,
-  instant,
-  onSelect,
-}: TimeButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+function ValueButton({ label, text, onPress }: ValueButtonProps): ReactElement {
   return (
-    <>
-      <Touchable
-        aria-label={joinParts(label, text)}
-        onPress={() => setIsOpen(true)}
-        style={styles.timeButton}
-      >
-        <Typography variant="heading" style={styles.time}>
-          {text}
-        </Typography>
-      </Touchable>
-      {isOpen && (
-        <TimeSheet
-          title={label}
-          initialMinuteOfDay={getTokyoMinuteOfDay(instant)}
-          onSelect={onSelect}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <Touchable
+      aria-label={joinParts(label, text)}
+      onPress={() => onPress()}
+      style={styles.valueButton}
+    >
+      <Typography variant="heading" style={styles.value}>
+        {text}
+      </Typography>
+    </Touchable>
   );
 }
 
 interface Props {
   visit: Visit;
+  /** The visit as of when the draft was opened. */
+  initialVisit: Visit;
   /** A submitted record's visit is over, so it gets no "now" buttons. */
   isSubmitted: boolean;
 }
 
-export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
+export function TimesCard({
+  visit,
+  initialVisit,
+  isSubmitted,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const start = useContentField('startedAt');
-  const end = useContentField('endedAt');
-  const startedAt = start.value;
-  const resolvedEnd = resolveEnd(
-    { startedAt, endedAt: end.value },
-    visit.durationMin,
-    now,
-  );
+  const { times, setTimes, errorCode } = useRecordTimes(visit, initialVisit);
+  const [openSheet, setOpenSheet] = useState<'date' | 'start' | 'end'>();
+  const { startedAt, endedAt } = times;
+  const date = getTokyoDate(startedAt);
+  const visitDate = getTokyoDate(visit.start);
+  const resolvedEnd = resolveEnd(times, visit.durationMin, now);
   const isOpenEnded =
-    end.value === null && resolvedEnd === getCurrentEnd(startedAt, now);
+    endedAt === null && resolvedEnd === getCurrentEnd(startedAt, now);
   const showsStartNow = !isOpenEnded && canStartNow(visit, now);
   const duration = formatMinutes(countMinutesBetween(startedAt, resolvedEnd));
-  const errorCode = start.errorCode ?? end.errorCode;
-
-  function startVisitNow(): void {
-    start.setValue(floorToMinute(now));
-    end.setValue(null);
-  }
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
     <ErrorAnchor invalid={Boolean(errorCode)}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          <View>
-            <WrapRow>
-              <TimeButton
-                label={t('editor.times.start')}
-                text={formatTime(startedAt)}
-                instant={startedAt}
-                onSelect={minute =>
-                  start.setValue(getStartAt(startedAt, minute))
-                }
-              />
-              <Typography aria-hidden variant="heading">
-                {t('common.calendar.range', { start: '', end: '' }).trim()}
-              </Typography>
-              <TimeButton
-                label={t('editor.times.end')}
-                text={formatEnd(startedAt, isOpenEnded ? null : resolvedEnd)}
-                instant={resolvedEnd}
-                onSelect={minute => end.setValue(getEndAt(startedAt, minute))}
-              />
-            </WrapRow>
-            {!errorCode && (
-              <Typography
-                variant="caption"
-                color="textMuted"
-                style={styles.caption}
-              >
-                {t(
-                  isOpenEnded
-                    ? 'editor.times.endsAtSubmit'
-                    : 'editor.times.duration',
-                  { duration },
-                )}
-              </Typography>
-            )}
-          </View>
+          <ValueButton
+            label={t('editor.times.date')}
+            text={formatShortDate(date)}
+            onPress={() => setOpenSheet('date')}
+          />
+          <WrapRow>
+            <ValueButton
+              label={t('editor.times.start')}
+              text={formatTime(startedAt)}
+              onPress={() => setOpenSheet('start')}
+            />
+            <Typography aria-hidden variant="heading">
+              {t('common.calendar.range', { start: '', end: '' }).trim()}
+            </Typography>
+            <ValueButton
+              label={t('editor.times.end')}
+              text={formatEnd(startedAt, isOpenEnded ? null : resolvedEnd)}
+              onPress={() => setOpenSheet('end')}
+            />
+          </WrapRow>
+        </View>
+        {date !== visitDate && (
+          <Banner
+            message={t('editor.times.otherDate', {
+              date: formatShortDate(visitDate),
+            })}
+          />
+        )}
+        {errorCode && <FieldError message={describeFieldError(errorCode)} />}
+        <View style={styles.row}>
+          {!errorCode && (
+            <Typography variant="caption" color="textMuted">
+              {t(
+                isOpenEnded
+                  ? 'editor.times.endsAtSubmit'
+                  : 'editor.times.duration',
+                { duration },
+              )}
+            </Typography>
+          )}
           {!isSubmitted && (
             <WrapRow>
               {showsStartNow && (
@@ -143,7 +138,9 @@ export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
                   compact
                   variant="secondary"
                   label={t('editor.times.startNowShort')}
-                  onPress={startVisitNow}
+                  onPress={() =>
+                    setTimes({ startedAt: floorToMinute(now), endedAt: null })
+                  }
                 />
               )}
               {canEndNow(startedAt, now) && (
@@ -156,14 +153,43 @@ export function TimesCard({ visit, isSubmitted }: Props): ReactElement {
                       ? 'editor.times.endNowShort'
                       : 'editor.times.endNow',
                   )}
-                  onPress={() => end.setValue(getCurrentEnd(startedAt, now))}
+                  onPress={() =>
+                    setTimes({ endedAt: getCurrentEnd(startedAt, now) })
+                  }
                 />
               )}
             </WrapRow>
           )}
         </View>
-        {errorCode && <FieldError message={describeFieldError(errorCode)} />}
       </Card>
+      {openSheet === 'date' && (
+        <CalendarSheet
+          title={t('editor.times.date')}
+          selectedDate={date}
+          onSelect={selected => setTimes(shiftTimesToDate(times, selected))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'start' && (
+        <TimeSheet
+          title={t('editor.times.start')}
+          initialMinuteOfDay={getTokyoMinuteOfDay(startedAt)}
+          onSelect={minute =>
+            setTimes({ startedAt: getStartAt(startedAt, minute) })
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'end' && (
+        <TimeSheet
+          title={t('editor.times.end')}
+          initialMinuteOfDay={getTokyoMinuteOfDay(resolvedEnd)}
+          onSelect={minute =>
+            setTimes({ endedAt: getEndAt(startedAt, minute) })
+          }
+          onClose={closeSheet}
+        />
+      )}
     </ErrorAnchor>
   );
 }
@@ -177,12 +203,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  timeButton: {
+  valueButton: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  time: { borderBottomWidth: 1, borderBottomColor: colors.borderStrong },
-  caption: { marginTop: -spacing.xs, pointerEvents: 'none' },
+  value: { borderBottomWidth: 1, borderBottomColor: colors.borderStrong },
 });

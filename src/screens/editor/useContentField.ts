@@ -5,7 +5,8 @@ import type { RecordContent } from '../../domain/recordContent';
 import type { VitalName } from '../../domain/vitals';
 import type { Draft } from '../../sync/drafts/draft';
 
-export type EditorValues = RecordContent & Pick<Draft, 'photos'>;
+export type EditorValues = RecordContent &
+  Pick<Draft, 'photos' | 'hasDefaultTimes'>;
 
 type FieldValues = Omit<EditorValues, 'vitals'> &
   Record<`vitals.${VitalName}`, number | null>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ConflictField } from '../../domain/recordConflict';
 import type { RecordContent } from '../../domain/recordContent';
-import { formatRange, formatTime, joinParts } from '../../i18n/formatters';
+import { formatDateTime, formatRange, joinParts } from '../../i18n/formatters';
 import { useEntryFormatter } from '../billing/useEntryFormatter';
 import { formatEnd, formatReading, formatVitalLabel } from './describeContent';
 
@@ -31,7 +31,7 @@ export function useFieldDescriber(): (
         return {
           label: t('editor.times.title'),
           text: formatRange(
-            formatTime(content.startedAt),
+            formatDateTime(content.startedAt),
             formatEnd(content.startedAt, content.endedAt),
           ),
         };

@@ -62,16 +62,20 @@ export function AddPhotoTiles({
   const { importPhoto } = usePhotoActions();
   const [step, setStep] = useState<'camera' | 'denied' | 'importing'>();
 
-  async function importImages(uris: string[]): Promise<void> {
+  /** The import includes `getUris`: the native picker closes before it has converted the images. */
+  async function importImages(getUris: () => Promise<string[]>): Promise<void> {
     setStep('importing');
     onImportingChange(true);
-    for (const uri of uris) {
-      await importPhoto(uri).then(onAdd, () =>
-        showToast(t('editor.photos.importFailed'), 'danger'),
-      );
+    try {
+      for (const uri of await getUris()) {
+        await importPhoto(uri).then(onAdd, () =>
+          showToast(t('editor.photos.importFailed'), 'danger'),
+        );
+      }
+    } finally {
+      onImportingChange(false);
+      setStep(undefined);
     }
-    onImportingChange(false);
-    setStep(undefined);
   }
 
   if (step === 'importing') {
@@ -97,12 +101,12 @@ export function AddPhotoTiles({
         icon={ImageIcon}
         label={t('editor.photos.pick')}
         onPress={() =>
-          photoLibrary.pickImages(MAX_PICK_COUNT).then(importImages)
+          importImages(() => photoLibrary.pickImages(MAX_PICK_COUNT))
         }
       />
       {step === 'camera' && (
         <CameraOverlay
-          onCapture={uri => importImages([uri])}
+          onCapture={uri => importImages(async () => [uri])}
           onClose={() => setStep(undefined)}
         />
       )}

@@ -8,6 +8,7 @@ import {
   createBlankDraft,
   createRecordDraft,
   getConflictingRecord,
+  updateDraftVisit,
   type Draft,
 } from './draft';
 import type { SaveStatus } from './pendingRecord';
@@ -89,11 +90,12 @@ export class RecordWriter {
         draft =>
           draft.visit.id === visit.id && draft.authorId === record?.authorId,
       );
+    const timeMs = clock.getTime();
     const draft = localDraft
-      ? { ...localDraft, visit }
-      : record && createRecordDraft(visit, record);
+      ? updateDraftVisit(localDraft, visit, timeMs)
+      : record && createRecordDraft(visit, record, timeMs);
     if (!draft) {
-      const blankDraft = createBlankDraft(visit, staffId, clock.getTime());
+      const blankDraft = createBlankDraft(visit, staffId, timeMs);
       return { draft: blankDraft, origin: 'blank' };
     }
     if (findRefusal(items, draft.recordId)) {

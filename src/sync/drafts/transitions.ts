@@ -48,7 +48,9 @@ export function withdrawRefusedItems(
       ...photoFields,
       baseVersion: refusedItem.baseVersion,
       submittedAt: refusedItem.baseSubmittedAt,
+      hasDefaultTimes: false,
       refusal: refusal.body,
+      holdsRefusedWrite: true,
     },
   };
 }
