@@ -17,7 +17,7 @@ import { setAgencyFlags } from '../support/serverWrites';
 import { getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
-/** Scrolls on the smallest phone, so that the section stays in view as the capture enlarges it. */
+/** Scrolls on the smallest phone, so that the section stays in view as the captureScreen enlarges it. */
 async function showBillingSection(page: Page, t: TFunction) {
   await page.setViewportSize({ width: 320, height: 568 });
   await getButton(page, t('billing.section.choose'))
@@ -28,7 +28,7 @@ async function showBillingSection(page: Page, t: TFunction) {
 
 defineScreenshots(
   'medical billing',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     await setAgencyFlags(station, [
       'twentyFourHourResponse',
       'specialManagement',
@@ -50,23 +50,23 @@ defineScreenshots(
     await openVisit(page, patient.name, t);
 
     await showBillingSection(page, t);
-    await capture(page, 'billing-suggestion');
+    await captureScreen(page, 'billing-suggestion');
     await applyBilling(page, t);
     await showBillingSection(page, t);
-    await capture(page, 'billing-applied');
+    await captureScreen(page, 'billing-applied');
     await getButton(page, t('billing.section.change')).click();
-    await capture(page, 'billing-entry');
+    await captureScreen(page, 'billing-entry');
     await getButton(page, t('billing.entry.showOther')).click();
     await page
       .getByRole('heading', { name: t('billing.entry.other') })
       .evaluate(heading => heading.scrollIntoView());
-    await capture(page, 'billing-entry-other');
+    await captureScreen(page, 'billing-entry-other');
   },
 );
 
 defineScreenshots(
   'therapy billing',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     await setAgencyFlags(station, ['serviceSystem1']);
     const therapist = await station.addStaff('田中 健', {
       profession: 'therapist',
@@ -85,15 +85,15 @@ defineScreenshots(
     await setStartHour(page, 7, t);
 
     await showBillingSection(page, t);
-    await capture(page, 'billing-outdated');
+    await captureScreen(page, 'billing-outdated');
     await getButton(page, t('billing.section.change')).click();
-    await capture(page, 'billing-entry-therapy');
+    await captureScreen(page, 'billing-entry-therapy');
   },
 );
 
 defineScreenshots(
   'billing without facts',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const patient = await station.createPatient({
       insuranceType: 'longTermCare',
     });
@@ -108,15 +108,15 @@ defineScreenshots(
     ).toBeVisible();
 
     await showBillingSection(page, t);
-    await capture(page, 'billing-missing-facts');
+    await captureScreen(page, 'billing-missing-facts');
     await getButton(page, t('billing.section.choose')).click();
-    await capture(page, 'billing-entry-missing-facts');
+    await captureScreen(page, 'billing-entry-missing-facts');
   },
 );
 
 defineScreenshots(
   'billing without the fee table',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const patient = await station.createPatient();
     await station.createVisit(patient);
     const { page } = await openDevice(station.nurse, {
@@ -128,6 +128,6 @@ defineScreenshots(
     await page
       .getByText(t('billing.notice.feeTableMissing'))
       .scrollIntoViewIfNeeded();
-    await capture(page, 'billing-missing-table');
+    await captureScreen(page, 'billing-missing-table');
   },
 );

@@ -59,7 +59,7 @@ async function billLastMonth(station: Station) {
 
 defineScreenshots(
   'billing review',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const cleanRecord = await billLastMonth(station);
     const { page, setOnline } = await openDevice(station.admin);
     const pressLastButton = (name: string | RegExp) =>
@@ -78,35 +78,35 @@ defineScreenshots(
     });
 
     await expect(expiringAlert).toBeVisible();
-    await capture(page, 'billing-alerts');
+    await captureScreen(page, 'billing-alerts');
     await expiringAlert.click();
-    await capture(page, 'billing-alerts-instructions');
+    await captureScreen(page, 'billing-alerts-instructions');
     await pressLastButton(t('common.close'));
 
     await pressLastButton(
       t('billing.alerts.unconfirmed', { month: '', recordCount: 5 }),
     );
     await pressLastButton(t('billing.review.selectAll'));
-    await capture(page, 'billing-review');
+    await captureScreen(page, 'billing-review');
 
     await pressLastButton(/渡辺 トミ.*12,990/);
-    await capture(page, 'billing-review-record');
+    await captureScreen(page, 'billing-review-record');
     await pressLastButton(t('billing.facts.edit'));
-    await capture(page, 'billing-review-facts');
+    await captureScreen(page, 'billing-review-facts');
     await pressLastButton(t('common.close'));
     await pressLastButton(t('billing.section.change'));
-    await capture(page, 'billing-review-entry');
+    await captureScreen(page, 'billing-review-entry');
     await pressLastButton(t('common.back'));
     await pressLastButton(t('common.back'));
 
     await pressLastButton(t('billing.review.exportCsv'));
-    await capture(page, 'billing-review-csv');
+    await captureScreen(page, 'billing-review-csv');
     await pressLastButton(t('common.cancel'));
 
     await pressLastButton(
       t('billing.review.confirmSelected', { recordCount: 4 }),
     );
-    await capture(page, 'billing-review-confirm');
+    await captureScreen(page, 'billing-review-confirm');
     await updateRecord(station.nurse, cleanRecord, { body: '追記' });
     await pressLastButton(t('billing.review.confirm'));
     const toast = page.getByText(
@@ -114,43 +114,43 @@ defineScreenshots(
     );
     await expect(toast).toBeVisible();
     await expect(toast).toBeHidden();
-    await capture(page, 'billing-review-skipped');
+    await captureScreen(page, 'billing-review-skipped');
 
     await openTab('locked', 5);
-    await capture(page, 'billing-review-locked');
+    await captureScreen(page, 'billing-review-locked');
     await pressLastButton(/山田 花子.*\/11 /);
-    await capture(page, 'billing-review-locked-record');
+    await captureScreen(page, 'billing-review-locked-record');
     await page
       .getByText(t('billing.record.openPatient'))
       .scrollIntoViewIfNeeded();
-    await capture(page, 'billing-review-record-links');
+    await captureScreen(page, 'billing-review-record-links');
     await pressLastButton(t('billing.record.openVisit'));
-    await capture(page, 'visit-recorded-admin');
+    await captureScreen(page, 'visit-recorded-admin');
     await pressLastButton(t('schedule.correction.action'));
-    await capture(page, 'visit-correction');
+    await captureScreen(page, 'visit-correction');
     await pressLastButton(t('common.close'));
     await pressLastButton(t('common.back'));
     await pressLastButton(t('common.back'));
     await openTab('unrecorded', 1);
-    await capture(page, 'billing-review-unrecorded');
+    await captureScreen(page, 'billing-review-unrecorded');
 
     await pressLastButton(t('common.calendar.previousMonth'));
     await expect(
       page.getByText(t('billing.review.empty.submitted.title')),
     ).toBeVisible();
-    await capture(page, 'billing-review-empty');
+    await captureScreen(page, 'billing-review-empty');
     await setOnline(false);
     await pressLastButton(t('common.calendar.previousMonth'));
     await expect(
       page.getByText(t('common.query.notDownloadedTitle')),
     ).toBeVisible();
-    await capture(page, 'billing-review-offline');
+    await captureScreen(page, 'billing-review-offline');
   },
 );
 
 defineScreenshots(
   'billing flags',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const discharged = await createInstructedPatient(station);
     for (const [index, codes] of [FIRST_DAY_CODES, LATER_DAY_CODES].entries()) {
       await billVisit(
@@ -182,13 +182,13 @@ defineScreenshots(
       t('billing.alerts.unconfirmed', { month: '', recordCount: 3 }),
     );
     await page.getByText(t('billing.review.flagged')).waitFor();
-    await capture(page, 'billing-review-flags');
+    await captureScreen(page, 'billing-review-flags');
   },
 );
 
 defineScreenshots(
   'record export',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     await billLastMonth(station);
     const { page, setOnline } = await openDevice(station.nurse);
     await getTab(page, t('common.tabs.Patients')).click();
@@ -197,13 +197,13 @@ defineScreenshots(
     await page
       .getByRole('button', { name: t('billing.recordExport.open') })
       .click();
-    await capture(page, 'record-export');
+    await captureScreen(page, 'record-export');
 
     await setOnline(false);
     await page
       .getByRole('button', { name: t('billing.recordExport.share') })
       .click();
     await expect(page.getByText(t('common.error.unreachable'))).toBeVisible();
-    await capture(page, 'record-export-offline');
+    await captureScreen(page, 'record-export-offline');
   },
 );

@@ -12,7 +12,7 @@ const SETTLE_TIME_MS = 350;
 const LOCALES = { ja: 'ja-JP', en: 'en-US' };
 
 interface ScreenshotContext extends Fixtures {
-  capture(page: Page, name: string): Promise<void>;
+  captureScreen(page: Page, name: string): Promise<void>;
   /** Translates to the language of the devices that `openDevice` opens. */
   t: TFunction;
 }
@@ -52,7 +52,7 @@ async function captureLargeText(page: Page, path: string) {
 }
 
 /**
- * Declares one test per language. `capture` saves `screenshots/<language>-<width>/<name>.png` at
+ * Declares one test per language. `captureScreen` saves `screenshots/<language>-<width>/<name>.png` at
  * each size and checks the screen with axe.
  */
 export function defineScreenshots(
@@ -61,7 +61,7 @@ export function defineScreenshots(
 ) {
   for (const [language, locale] of Object.entries(LOCALES)) {
     test(`${title} (${language})`, async ({ backend, station, openDevice }) => {
-      async function capture(page: Page, name: string) {
+      async function captureScreen(page: Page, name: string) {
         for (const viewport of VIEWPORTS) {
           await page.setViewportSize(viewport);
           await page.waitForTimeout(SETTLE_TIME_MS);
@@ -88,7 +88,7 @@ export function defineScreenshots(
       await run({
         backend,
         station,
-        capture,
+        captureScreen,
         t: i18n.getFixedT(language),
         openDevice: (session, options) =>
           openDevice(session, { locale, ...options }),

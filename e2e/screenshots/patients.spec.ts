@@ -55,10 +55,10 @@ async function createDetailedPatient(station: Station) {
 
 defineScreenshots(
   'patient list',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const { page, setOnline } = await openDevice(station.admin);
     await openPatientList(page, t);
-    await capture(page, 'patients-empty');
+    await captureScreen(page, 'patients-empty');
 
     const assignedStaffIds = [station.admin.profile.id];
     for (const input of listSeedPatients(getToday()).slice(0, 5)) {
@@ -75,20 +75,20 @@ defineScreenshots(
       status: 'hospitalized',
     });
     await page.getByRole('radio', { name: / 6$/ }).click();
-    await capture(page, 'patients');
+    await captureScreen(page, 'patients');
 
     await page.getByRole('searchbox').fill('ささき けんじろう');
-    await capture(page, 'patients-no-match');
+    await captureScreen(page, 'patients-no-match');
 
     await setOnline(false);
     await page.getByRole('searchbox').fill('やま');
-    await capture(page, 'patients-offline');
+    await captureScreen(page, 'patients-offline');
   },
 );
 
 defineScreenshots(
   'patient detail',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const patient = await createDetailedPatient(station);
     for (const [daysAgo, tempC, bpSys] of READINGS) {
       await submitPastRecord(station, patient, daysAgo, {
@@ -105,21 +105,21 @@ defineScreenshots(
     const chooseOption = (name: string) =>
       page.getByRole('radio', { name }).click();
     await openPatient(page, patient, t);
-    await capture(page, 'patient-detail');
+    await captureScreen(page, 'patient-detail');
 
     await chooseOption(t('patients.trend.measure.bloodPressure'));
     await page.mouse.wheel(0, 300);
-    await capture(page, 'patient-trend-blood-pressure');
+    await captureScreen(page, 'patient-trend-blood-pressure');
 
     await pressButton(page, t('patients.trend.showList'));
-    await capture(page, 'patient-trend-list');
+    await captureScreen(page, 'patient-trend-list');
     await pressButton(page, t('common.close'));
 
     await chooseOption(t('patients.trend.measure.spo2'));
-    await capture(page, 'patient-trend-one-reading');
+    await captureScreen(page, 'patient-trend-one-reading');
 
     await chooseOption(t('patients.trend.measure.weight'));
-    await capture(page, 'patient-trend-empty');
+    await captureScreen(page, 'patient-trend-empty');
 
     for (let daysAgo = 2; daysAgo < 90; daysAgo += 1) {
       const pulse =
@@ -129,19 +129,19 @@ defineScreenshots(
     await chooseOption(t('patients.trend.measure.pulse'));
     await chooseOption(t('patients.trend.days', { days: 90 }));
     await page.getByRole('img', { name: /88/ }).waitFor();
-    await capture(page, 'patient-trend-90-days');
+    await captureScreen(page, 'patient-trend-90-days');
 
     await page.mouse.wheel(0, 3000);
-    await capture(page, 'patient-detail-end');
+    await captureScreen(page, 'patient-detail-end');
 
     await pressButton(page, t('patients.detail.newRecord'));
-    await capture(page, 'patient-new-record');
+    await captureScreen(page, 'patient-new-record');
   },
 );
 
 defineScreenshots(
   'instruction periods',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const patient = await createDetailedPatient(station);
     await renewInstruction(
       station,
@@ -156,13 +156,13 @@ defineScreenshots(
     await page
       .getByText(t('patients.detail.basicInfo'))
       .evaluate(title => title.scrollIntoView());
-    await capture(page, 'patient-instruction-periods');
+    await captureScreen(page, 'patient-instruction-periods');
   },
 );
 
 defineScreenshots(
   'patient form',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const patient = await createDetailedPatient(station);
     const { page, setOnline } = await openDevice(station.admin);
     const savePatient = () => pressButton(page, t('common.save'));
@@ -176,12 +176,12 @@ defineScreenshots(
       .getByRole('radio', { name: t('common.insuranceType.medical') })
       .click();
     await savePatient();
-    await capture(page, 'patient-form-error');
+    await captureScreen(page, 'patient-form-error');
 
     await fillField('birthDate', 'S17.4.2');
-    await capture(page, 'patient-form-duplicate');
+    await captureScreen(page, 'patient-form-duplicate');
     await savePatient();
-    await capture(page, 'patient-form-duplicate-sheet');
+    await captureScreen(page, 'patient-form-duplicate-sheet');
 
     await page.reload();
     await openPatient(page, patient, t);
@@ -190,18 +190,18 @@ defineScreenshots(
     await page
       .getByRole('button', { name: t('patients.form.specialAdd') })
       .hover();
-    await capture(page, 'patient-form-instruction');
+    await captureScreen(page, 'patient-form-instruction');
 
     await page.mouse.wheel(0, 3000);
     await setOnline(false);
     await savePatient();
-    await capture(page, 'patient-form-offline');
+    await captureScreen(page, 'patient-form-offline');
 
     await setOnline(true);
     await updatePatient(station, patient, {
       allergies: 'ペニシリン、ラテックス',
     });
     await savePatient();
-    await capture(page, 'patient-form-conflict');
+    await captureScreen(page, 'patient-form-conflict');
   },
 );

@@ -82,18 +82,21 @@ const SCREENS: Record<string, ScreenCase> = {
 };
 
 for (const [stateName, { handleRoute, locate }] of Object.entries(STATES)) {
-  defineScreenshots(stateName, async ({ station, openDevice, capture, t }) => {
-    await station.createPatient({
-      assignedStaffIds: [station.admin.profile.id],
-    });
-    for (const [screenName, { url, open }] of Object.entries(SCREENS)) {
-      const { page } = await openDevice(station.admin, {
-        prepare: phone => phone.route(url, handleRoute),
+  defineScreenshots(
+    stateName,
+    async ({ station, openDevice, captureScreen, t }) => {
+      await station.createPatient({
+        assignedStaffIds: [station.admin.profile.id],
       });
-      await open(page, t);
-      await locate(page, t).first().waitFor();
-      await capture(page, `${screenName}-${stateName}`);
-      await page.close();
-    }
-  });
+      for (const [screenName, { url, open }] of Object.entries(SCREENS)) {
+        const { page } = await openDevice(station.admin, {
+          prepare: phone => phone.route(url, handleRoute),
+        });
+        await open(page, t);
+        await locate(page, t).first().waitFor();
+        await captureScreen(page, `${screenName}-${stateName}`);
+        await page.close();
+      }
+    },
+  );
 }

@@ -22,7 +22,7 @@ import { defineScreenshots } from './capture';
 const BODY = '意識清明、会話良好。仙骨部に発赤あり。';
 const LONG_NAME = '長曽我部 アレクサンドラ・エリザベス・マーガレット美智子';
 
-defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
+defineScreenshots('sync', async ({ station, openDevice, captureScreen, t }) => {
   const patients = [];
   const visits: Visit[] = [];
   for (const [index, name] of [
@@ -44,11 +44,11 @@ defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
   await waitUntilCached(page, ...patients);
 
   await openSetting(page, t('auth.signOut'), t('common.tabs.Settings'));
-  await capture(page, 'sync-sign-out');
+  await captureScreen(page, 'sync-sign-out');
   await getButton(page, t('common.cancel')).click();
   await setOnline(false);
   await expect(getIdleBadge(page, 'offline', t)).toBeVisible();
-  await capture(page, 'sync-outbox-empty-offline');
+  await captureScreen(page, 'sync-outbox-empty-offline');
 
   await getTab(page, t('common.tabs.Home')).click();
   await openVisit(page, '山田 花子', t);
@@ -63,9 +63,9 @@ defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
   await expect.poll(() => listStorageKeys(page, '/draft/')).toHaveLength(1);
   await page.reload();
   await expect(getWaitingBadge(page, 3, t)).toBeVisible();
-  await capture(page, 'sync-home-waiting');
+  await captureScreen(page, 'sync-home-waiting');
   await settingsTab.click();
-  await capture(page, 'sync-outbox-waiting');
+  await captureScreen(page, 'sync-outbox-waiting');
 
   await station.submitRecord(visits[1]!);
   await page.route('**/api/records', route =>
@@ -78,19 +78,19 @@ defineScreenshots('sync', async ({ station, openDevice, capture, t }) => {
     name: t('sync.failure.conflict'),
   });
   await expect(attentionRow).toBeVisible();
-  await capture(page, 'sync-outbox-attention');
+  await captureScreen(page, 'sync-outbox-attention');
   await attentionRow.click();
-  await capture(page, 'sync-attention-sheet');
+  await captureScreen(page, 'sync-attention-sheet');
   await getButton(page, t('sync.attention.discard')).click();
-  await capture(page, 'sync-discard-sheet');
+  await captureScreen(page, 'sync-discard-sheet');
   await getButton(page, t('sync.attention.discardConfirm')).click();
   await getButton(page, t('auth.signOut')).click();
-  await capture(page, 'sync-sign-out-unsent');
+  await captureScreen(page, 'sync-sign-out-unsent');
 });
 
 defineScreenshots(
   'unreadable work',
-  async ({ station, openDevice, capture, t }) => {
+  async ({ station, openDevice, captureScreen, t }) => {
     const { page, setOnline } = await openDevice(station.nurse);
     await waitUntilCached(page);
     for (const name of ['draft/unreadable', 'outbox/unreadable']) {
@@ -103,11 +103,11 @@ defineScreenshots(
     await page.reload();
 
     await expect(getButton(page, t('sync.unreadable.erase'))).toBeVisible();
-    await capture(page, 'startup-unreadable');
+    await captureScreen(page, 'startup-unreadable');
     await getButton(page, t('auth.lock.signIn')).click();
     await expect(page.getByText(t('auth.lock.offline'))).toBeVisible();
-    await capture(page, 'startup-sign-in-offline');
+    await captureScreen(page, 'startup-sign-in-offline');
     await getButton(page, t('sync.unreadable.erase')).click();
-    await capture(page, 'startup-erase-unreadable');
+    await captureScreen(page, 'startup-erase-unreadable');
   },
 );
