@@ -17,7 +17,7 @@ import { setAgencyFlags } from '../support/serverWrites';
 import { getToday } from '../support/time';
 import { defineScreenshots } from './capture';
 
-/** Scrolls on the smallest phone, so that the section stays in view as the captureScreen enlarges it. */
+/** Scrolls on the smallest phone, so that the section stays in view as the capture enlarges it. */
 async function showBillingSection(page: Page, t: TFunction) {
   await page.setViewportSize({ width: 320, height: 568 });
   await getButton(page, t('billing.section.choose'))
