@@ -50,25 +50,24 @@ export function ValueGrid({
     <>
       <View style={styles.grid}>
         {values.map(value => (
-          <View key={value} style={styles.slot}>
-            <Touchable
-              onPress={() => onSelect(value)}
-              style={[
-                styles.cell,
-                isCompact && styles.compact,
-                value === previousValue && styles.previous,
-                value === currentValue && styles.current,
-              ]}
+          <Touchable
+            key={value}
+            onPress={() => onSelect(value)}
+            style={[
+              styles.cell,
+              isCompact && styles.compact,
+              value === previousValue && styles.previous,
+              value === currentValue && styles.current,
+            ]}
+          >
+            <Typography
+              variant={isCompact ? 'heading' : 'title'}
+              color={value === currentValue ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
             >
-              <Typography
-                variant={isCompact ? 'heading' : 'title'}
-                color={value === currentValue ? 'onPrimary' : 'text'}
-                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-              >
-                {formatVitalValue(name, value)}
-              </Typography>
-            </Touchable>
-          </View>
+              {formatVitalValue(name, value)}
+            </Typography>
+          </Touchable>
         ))}
       </View>
       <View style={styles.actions}>
@@ -101,14 +100,12 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.xs,
-    marginHorizontal: -spacing.xxs,
-  },
-  slot: {
-    width: `${100 / PICKER_COLUMN_COUNT}%`,
-    paddingHorizontal: spacing.xxs,
+    gap: spacing.xs,
   },
   cell: {
+    // Too wide for another column to fit beside the gaps; `flexGrow` fills the rest of the row.
+    flexBasis: `${100 / (PICKER_COLUMN_COUNT + 1)}%`,
+    flexGrow: 1,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
