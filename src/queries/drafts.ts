@@ -1,10 +1,4 @@
-import {
-  startTransition,
-  useEffect,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { getTokyoDate, addDays } from '../domain/calendar';
 import { RECENT_RECORD_DAY_COUNT } from '../sync/cache/queries';
 import type { Draft } from '../sync/drafts/draft';
@@ -13,6 +7,7 @@ import { useRecordLookup } from './records';
 import type { Resource } from './resource';
 import { useAccount } from './session';
 import { useVisit } from './visits';
+import { useWorkSelection } from './work';
 
 interface DraftRoute {
   patientId: string;
@@ -20,10 +15,22 @@ interface DraftRoute {
   recordId?: string;
 }
 
+/** The fields of a draft that typing does not change. */
+export type DraftSummary = Pick<
+  Draft,
+  'recordId' | 'visit' | 'authorId' | 'refusal'
+>;
+
 /** Returns this phone's drafts of any date. */
-export function useDrafts(): Draft[] {
-  const { work } = useAccount().workStore;
-  return useSyncExternalStore(work.subscribe, () => work.getValue().drafts);
+export function useDraftSummaries(): DraftSummary[] {
+  return useWorkSelection(({ drafts }) =>
+    drafts.map(({ recordId, visit, authorId, refusal }) => ({
+      recordId,
+      visit,
+      authorId,
+      refusal,
+    })),
+  );
 }
 
 /** Autosaves, discards, saves and submits drafts. Call its methods on the object. */

@@ -11,6 +11,7 @@ import {
   type VisitSyncState,
 } from '../sync/outbox/summary';
 import { useAccount, useObservable } from './session';
+import { useWorkSelection } from './work';
 
 /** Does not re-render on an autosave. */
 export function useOutboxItems(): OutboxItem[] {
@@ -38,15 +39,12 @@ export function useUnsentRecordIds(): Set<string> {
 }
 
 export function useUnsentWork(): UnsentWork {
-  return countUnsentWork(useObservable(useAccount().workStore.work));
+  return useWorkSelection(countUnsentWork);
 }
 
 export function useOutboxEntries(): OutboxEntry[] {
-  const { workStore, sender } = useAccount();
-  return listOutboxEntries(
-    useObservable(workStore.work),
-    useObservable(sender.retryTimes),
-  );
+  const retryTimes = useObservable(useAccount().sender.retryTimes);
+  return useWorkSelection(work => listOutboxEntries(work, retryTimes));
 }
 
 /** Returns the last failure of a storage write that ran in the background. */

@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
-import { useDrafts } from '../../queries/drafts';
+import { useDraftSummaries } from '../../queries/drafts';
 import type { Session } from './useEditorSession';
 
 interface Props {
@@ -25,7 +25,7 @@ export function DraftLeaveGuard({
   const { t } = useTranslation();
   const [step, setStep] = useState<'choice' | 'confirmation'>();
   const { dirty = false } = useFormState({ subscription: { dirty: true } });
-  const hasDraft = useDrafts().some(
+  const hasDraft = useDraftSummaries().some(
     ({ recordId }) => recordId === session.draft.recordId,
   );
   const { holdsRefusedWrite } = session.draft;

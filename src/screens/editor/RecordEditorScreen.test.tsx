@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import * as typography from '../../components/Typography';
 import { createPatient } from '../../domain/billing/testSupport/fixtures';
 import { createRecord, VOIDING } from '../../domain/testSupport/records';
@@ -13,6 +14,8 @@ import {
   startScenario,
   type Scenario,
 } from '../../sync/testSupport/scenario';
+import { HomeScreen } from '../home/HomeScreen';
+import { OutboxSection } from '../sync/OutboxSection';
 import { RecordEditorScreen } from './RecordEditorScreen';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
@@ -22,7 +25,13 @@ const renderText = jest.spyOn(typography, 'Typography');
 
 let scenario: Scenario;
 
-function EditorStack({ recordId }: { recordId?: string }) {
+function EditorStack({
+  recordId,
+  children,
+}: {
+  recordId?: string;
+  children?: ReactNode;
+}) {
   const { patient, visit } = scenario;
   return useSession().state.status === 'signedIn' ? (
     <NavigationContainer>
@@ -33,16 +42,17 @@ function EditorStack({ recordId }: { recordId?: string }) {
           initialParams={{ patientId: patient.id, visitId: visit.id, recordId }}
         />
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   ) : null;
 }
 
-async function renderEditor(recordId?: string) {
+async function renderEditor(recordId?: string, otherScreen?: ReactNode) {
   scenario.phone.killApp();
   await render(
     <ServicesContext value={scenario.phone.createServices()}>
       <SessionProvider>
-        <EditorStack recordId={recordId} />
+        <EditorStack recordId={recordId}>{otherScreen}</EditorStack>
       </SessionProvider>
     </ServicesContext>,
   );
@@ -85,6 +95,21 @@ test('a keystroke and its autosave re-render only the body', async () => {
   await renderEditor();
 
   await fireEvent.changeText(screen.getByLabelText('本文'), '発');
+  await act(() => advanceTime(1000));
+
+  expect(listRenderedTexts()).toEqual(['本文']);
+});
+
+test.each([
+  ['Home', HomeScreen],
+  ['the outbox', OutboxSection],
+])('a later autosave does not re-render %s', async (_, OtherScreen) => {
+  await renderEditor(undefined, <OtherScreen />);
+  await fireEvent.changeText(screen.getByLabelText('本文'), '発');
+  await act(() => advanceTime(1000));
+  renderText.mockClear();
+
+  await fireEvent.changeText(screen.getByLabelText('本文'), '発赤');
   await act(() => advanceTime(1000));
 
   expect(listRenderedTexts()).toEqual(['本文']);

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Visit } from '../../api/schema.generated';
-import { useDrafts } from '../../queries/drafts';
+import { useDraftSummaries, type DraftSummary } from '../../queries/drafts';
 import { useVisitSyncStates } from '../../queries/outbox';
 import { useProfile } from '../../queries/session';
-import type { Draft } from '../../sync/drafts/draft';
 import type { VisitSyncState } from '../../sync/outbox/summary';
 import { useOpenRecord } from '../schedule/useOpenRecord';
 
@@ -12,7 +11,7 @@ export type LocalState = VisitSyncState | 'draft';
 
 export interface AgendaEntry {
   visit: Visit;
-  draft: Draft | undefined;
+  draft: DraftSummary | undefined;
   localState: LocalState | undefined;
 }
 
@@ -27,11 +26,14 @@ interface Agenda {
 export function useAgenda(visits: Visit[]): Agenda {
   const navigation = useNavigation();
   const profile = useProfile();
-  const drafts = useDrafts();
+  const drafts = useDraftSummaries();
   const syncStates = useVisitSyncStates();
   const openRecord = useOpenRecord();
 
-  function createEntry(visit: Visit, draft: Draft | undefined): AgendaEntry {
+  function createEntry(
+    visit: Visit,
+    draft: DraftSummary | undefined,
+  ): AgendaEntry {
     const syncState = syncStates.get(visit.id);
     if (draft?.refusal || syncState === 'needsAttention') {
       return { visit, draft, localState: 'needsAttention' };
